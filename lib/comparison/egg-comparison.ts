@@ -1,0 +1,27 @@
+import type { Egg } from '@/lib/eggs/egg';
+import {
+  CHARACTERISTICS,
+  formatCharacteristics,
+  getCharacteristicNote,
+  type Characteristic,
+} from '@/lib/eggs/egg-format';
+import type { WeightUnit } from '@/lib/settings/settings';
+
+interface EggComparisonRow {
+  characteristic: Characteristic;
+  /** One per egg. `text` is null where the value is unrecorded; `caption` is its note. */
+  cells: { text: string | null; caption: string | null }[];
+  hasDifference: boolean;
+}
+
+/** Compares the characteristics of `eggs`, and their notes, as they are displayed. */
+export function compareEggs(eggs: Egg[], weightUnit: WeightUnit): EggComparisonRow[] {
+  return CHARACTERISTICS.map((characteristic) => {
+    const cells = eggs.map((egg) => ({
+      text: formatCharacteristics(egg, weightUnit)[characteristic],
+      caption: getCharacteristicNote(egg, characteristic),
+    }));
+    const hasDifference = new Set(cells.map((cell) => JSON.stringify(cell))).size > 1;
+    return { characteristic, cells, hasDifference };
+  });
+}
