@@ -1,0 +1,32 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+
+export interface DiscardGuard {
+  isPromptOpen: boolean;
+  confirmDiscard(): void;
+  cancelDiscard(): void;
+  /** Lifts the guard, then calls `navigate` once. */
+  leaveScreen(navigate: () => void): void;
+  isLeaving: boolean;
+}
+
+/** Intercepts Cancel, Android back and the iOS back swipe while `hasChanges` is true. */
+export function useDiscardGuard(hasChanges: boolean): DiscardGuard {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const [exit, setExit] = useState<{ navigate: () => void } | null>(null);
+
+  // A beforeRemove listener alone does not stop the iOS back swipe.
+  usePreventRemove(hasChanges && !exit, ({ data }) => setBlockedAction(data.action));
+  useEffect(() => exit?.navigate(), [exit]);
+
+  const leaveScreen = (navigate: () => void): void => setExit((current) => current ?? { navigate });
+
+  return {
+    isPromptOpen: blockedAction !== null && !exit,
+    confirmDiscard: () => leaveScreen(() => blockedAction && navigation.dispatch(blockedAction)),
+    cancelDiscard: () => setBlockedAction(null),
+    leaveScreen,
+    isLeaving: exit !== null,
+  };
+}

@@ -1,0 +1,55 @@
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useServices } from '@/context/app-services';
+import type { Hen, HenSummary } from '@/lib/hens/hen';
+import { getFlockQuery, refreshHens, refreshHensAndEggs } from './journal-queries';
+import { usePruneComparisonDraft } from './use-comparison';
+import { useDeleteUnusedPhotos } from './use-photo-cleanup';
+
+const NO_HENS: HenSummary[] = [];
+
+export function useFlockQuery(): UseQueryResult<HenSummary[]> {
+  return useQuery(getFlockQuery(useServices().repository));
+}
+
+/** The flock loads at start-up, and the Flock screen reports a failure to read it. */
+export function useHens(): HenSummary[] {
+  return useFlockQuery().data ?? NO_HENS;
+}
+
+export function useHen(henId: string | undefined): HenSummary | undefined {
+  return useHens().find((hen) => hen.id === henId);
+}
+
+export function useSaveHen(): UseMutationResult<void, Error, Hen> {
+  const { repository } = useServices();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (hen) => repository.saveHen(hen),
+    onSuccess: (_, hen) => refreshHens(queryClient, repository, [hen.id]),
+  });
+}
+
+/** `onDeleted` runs before the queries refresh, so the screen can leave before its record does. */
+export function useDeleteHen(onDeleted: () => void): UseMutationResult<void, Error, string> {
+  const { repository } = useServices();
+  const queryClient = useQueryClient();
+  const pruneComparisonDraft = usePruneComparisonDraft();
+  const deleteUnusedPhotos = useDeleteUnusedPhotos();
+  return useMutation({
+    mutationFn: (henId) => repository.deleteHen(henId),
+    onSuccess: async (_, henId) => {
+      onDeleted();
+      deleteUnusedPhotos();
+      await Promise.all([
+        pruneComparisonDraft(),
+        refreshHensAndEggs(queryClient, repository, [henId]),
+      ]);
+    },
+  });
+}
