@@ -1,0 +1,8 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { App } from '@/app/app';
+import { createDeviceServices } from '@/device/device-services';
+
+const services = createDeviceServices();
+
+registerRootComponent(() => createElement(App, { services }));
