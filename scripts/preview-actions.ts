@@ -28,7 +28,7 @@ export function serializeRecords(records: JournalRecords): string {
 /** Presses "Import records" and picks a file, given as a path or as its content. */
 export async function chooseImportFile(page: Page, file: string | Buffer): Promise<void> {
   const fileChooser = page.waitForEvent('filechooser');
-  await pressControl(page, 'Import records');
+  await pressControl(page, /^Import records/);
   await (
     await fileChooser
   ).setFiles(

@@ -32,7 +32,7 @@ const check =
   (page) =>
     pressControl(page, name, 'checkbox');
 const toggle =
-  (name: string): Step =>
+  (name: RegExp): Step =>
   (page) =>
     pressControl(page, name, 'switch');
 const fill =
@@ -81,7 +81,7 @@ const openEggForm = [search('Pepper'), press(/^Add egg for Pepper/)];
 const openHistory = [...openHen, press('History')];
 const openBatch = [
   press('Log eggs'),
-  toggle('No defects'),
+  toggle(/^No defects/),
   check(/^Cocoa/),
   fill(/^Weight for Cocoa/, '66'),
 ];
@@ -138,7 +138,10 @@ export const SAMPLE_SCENES: Scene[] = [
   { name: 'flock-search', steps: [search('no such hen')] },
   { name: 'day-eggs', steps: [press(/^Sunday/)] },
   { name: 'hen-form', steps: [press('Add hen'), fill('Name', 'Pepper')] },
-  { name: 'date-picker', steps: [press('Add hen'), press('Hatch date')] },
+  {
+    name: 'date-picker',
+    steps: [press('Add hen'), (page) => pressControl(page, 'Hatch date', 'combobox')],
+  },
   { name: 'discard-prompt', steps: [press('Add hen'), fill('Name', 'Fern'), press('Cancel')] },
   { name: 'hen-detail', steps: openHen },
   { name: 'hen-detail-scrolled', steps: [...openHen, scrollDown(800)] },
@@ -204,7 +207,7 @@ export const SAMPLE_SCENES: Scene[] = [
     name: 'log-eggs',
     steps: [
       ...openBatch,
-      toggle('Same as last egg'),
+      toggle(/^Same as last egg/),
       check(/^Dot/),
       fill(/^Weight for Dot/, '61.5'),
     ],
@@ -219,12 +222,12 @@ export const SAMPLE_SCENES: Scene[] = [
   {
     name: 'export-progress',
     failure: 'stall',
-    steps: [press('Settings'), press('Export all records')],
+    steps: [press('Settings'), press(/^Export all records/)],
   },
   {
     name: 'export-failed',
     failure: 'write',
-    steps: [press('Settings'), press('Export all records')],
+    steps: [press('Settings'), press(/^Export all records/)],
   },
   { name: 'import-merge', steps: openImport },
   { name: 'import-replace', steps: [...openImport, select(/^Replace/)] },

@@ -65,16 +65,12 @@ export function BatchRow({
           role="checkbox"
           aria-label={hen.name}
           aria-checked={isChecked}
-          accessibilityHint={caption}
           style={[styles.checkbox, isStacked && styles.fullWidthCheckbox]}
           onPress={toggleEntry}
         >
           <CheckMark isChecked={isChecked} />
           <EggIllustration egg={isChecked ? values : {}} width={30} />
-          <Column fills gap={0}>
-            <Text variant="bodyStrong">{hen.name}</Text>
-            {!isChecked && caption !== '' && <Text variant="caption">{caption}</Text>}
-          </Column>
+          <Text variant="bodyStrong">{hen.name}</Text>
         </Touchable>
         {isChecked && (
           <Input
@@ -97,8 +93,8 @@ export function BatchRow({
           onPress={onOpenDetails}
         />
       </Row>
-      {isChecked && (caption !== '' || error) && (
-        <Column gap={4} style={styles.details}>
+      {(caption !== '' || error) && (
+        <Column gap={4} style={[styles.details, !isChecked && styles.uncheckedDetails]}>
           {caption !== '' && <Text variant="caption">{caption}</Text>}
           {error && <InlineMessage message={error} />}
         </Column>
@@ -121,5 +117,7 @@ const styles = StyleSheet.create({
   fullWidthCheckbox: { flexBasis: '100%' },
   weightFrame: { minHeight: 48, marginVertical: 6 },
   weightInput: { textAlign: 'right', paddingLeft: 4 },
-  details: { paddingLeft: 36, paddingBottom: 10 },
+  details: { paddingLeft: 34, paddingBottom: 10 },
+  // Tucks the caption under the name. Taps on it still reach the checkbox.
+  uncheckedDetails: { paddingLeft: 72, marginTop: -18, pointerEvents: 'none' },
 });

@@ -12,7 +12,7 @@ import { useTheme } from '@/context/theme-context';
 const MIN_COLUMN_WIDTH = 88;
 const TITLE_CHARACTER_WIDTH = 9.5;
 
-const ColumnWidthContext = createContext(MIN_COLUMN_WIDTH);
+const ColumnsContext = createContext({ width: MIN_COLUMN_WIDTH, titles: [] as string[] });
 
 interface ComparisonColumn {
   id: string;
@@ -58,11 +58,7 @@ export function ComparisonTable({ columns, children }: ComparisonTableProps): Re
           <Row gap={0} style={styles.cells}>
             {columns.map(({ id, title, subtitle, picture, onOpen, onRemove }) => (
               <View key={id} style={{ width }}>
-                <Touchable
-                  aria-label={`${title}, ${subtitle}`}
-                  style={styles.columnHeader}
-                  onPress={onOpen}
-                >
+                <Touchable style={styles.columnHeader} onPress={onOpen}>
                   {picture}
                   <Text variant="bodyStrong" align="center">
                     {title}
@@ -82,7 +78,9 @@ export function ComparisonTable({ columns, children }: ComparisonTableProps): Re
               </View>
             ))}
           </Row>
-          <ColumnWidthContext value={width}>{children}</ColumnWidthContext>
+          <ColumnsContext value={{ width, titles: columns.map(({ title }) => title) }}>
+            {children}
+          </ColumnsContext>
         </View>
       </ScrollView>
     </Card>
@@ -114,17 +112,22 @@ export function ComparisonRow(props: ComparisonRowProps): ReactElement {
     isEmphasized = isHighlighted,
   } = props;
   const { colors, fontScale } = useTheme();
-  const width = useContext(ColumnWidthContext);
+  const { width, titles } = useContext(ColumnsContext);
   const cardWidth = useCardWidth();
   const isNarrow = width < 1.25 * MIN_COLUMN_WIDTH * fontScale;
   const [regularVariant, strongVariant] = isNarrow
     ? (['caption', 'captionStrong'] as const)
     : (['body', 'bodyStrong'] as const);
+  const cellLabels = cells.map(
+    ({ text, caption }, index) =>
+      `${titles[index]}: ${text ?? unrecordedText}${caption ? `, ${caption}` : ''}.`,
+  );
 
   return (
     <Column
       accessible
       role="group"
+      aria-label={`${label}${isHighlighted ? ', differs' : ''}. ${cellLabels.join(' ')}`}
       gap={4}
       style={[
         styles.row,

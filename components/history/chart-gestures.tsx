@@ -38,7 +38,8 @@ export function ChartGestures(props: ChartGesturesProps): ReactElement {
     .maxDistance(10)
     .onEnd((position, isSuccessful) => {
       const tappedPoints = findTappedPoints(points, position, TOUCH_TARGET_SIZE / 2);
-      if (isSuccessful && tappedPoints.length > 0) onSelectEggs(tappedPoints.map(({ egg }) => egg));
+      if (isSuccessful && tappedPoints.length > 0)
+        onSelectEggs(tappedPoints.map(({ egg }) => egg).reverse());
     });
   const drag = Gesture.Pan()
     .withTestId(`${testId}-drag`)

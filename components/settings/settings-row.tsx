@@ -15,8 +15,6 @@ interface SettingsRowProps {
 export function SettingsRow({ icon, accent, ...props }: SettingsRowProps): ReactElement {
   return (
     <ListRow
-      aria-label={props.title}
-      accessibilityHint={props.subtitle}
       titleColor={accent === 'destructive' ? accent : undefined}
       leading={<IconTile name={icon} accent={accent} />}
       trailing={<Chevron />}

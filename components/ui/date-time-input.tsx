@@ -50,6 +50,9 @@ export function DateTimeInput(props: DateTimeInputProps): ReactElement {
   return (
     <InputFrame isInvalid={isInvalid}>
       <Touchable
+        role="combobox"
+        // The picker is modal, so this control is reachable only while it is closed.
+        aria-expanded={false}
         aria-label={label}
         accessibilityValue={{ text }}
         style={styles.button}

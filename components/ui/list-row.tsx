@@ -79,9 +79,7 @@ export function SwitchRow({ title, subtitle, isOn, onChange }: SwitchRowProps): 
   return (
     <ListRow
       role="switch"
-      aria-label={title}
       aria-checked={isOn}
-      accessibilityHint={subtitle}
       title={title}
       subtitle={subtitle}
       trailing={

@@ -71,7 +71,6 @@ export function Sheet({ label, isTall, isLocked, onClose, children }: SheetProps
           onResponderRelease={requestClose}
         />
         <Animated.View
-          aria-modal
           onAccessibilityEscape={requestClose}
           style={[
             styles.sheet,
