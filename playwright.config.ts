@@ -1,3 +1,4 @@
+import { env } from 'node:process';
 import { defineConfig } from '@playwright/test';
 import { getChromiumOptions } from './scripts/chromium';
 
@@ -10,7 +11,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: {
-    baseURL: process.env.PREVIEW_URL,
+    baseURL: env.PREVIEW_URL,
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     launchOptions: getChromiumOptions(),

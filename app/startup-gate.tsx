@@ -12,7 +12,7 @@ import { useServices } from '@/context/app-services';
 import { DisplayProvider } from '@/context/display-context';
 import { ThemeProvider, useTheme } from '@/context/theme-context';
 import { useFlockQuery } from '@/hooks/use-hens';
-import { useDeleteUnusedPhotos } from '@/hooks/use-photo-cleanup';
+import { useLaunchCleanup } from '@/hooks/use-file-cleanup';
 import { usePreferences, usePreferencesQuery, useSettingsQuery } from '@/hooks/use-settings';
 import type { Settings } from '@/lib/settings/settings';
 import { CrashScreen, DatabaseErrorScreen } from './error-screens';
@@ -31,15 +31,8 @@ function ThemedStatusBar(): ReactElement {
 }
 
 function Journal({ settings }: { settings: Settings }): ReactElement {
-  const { fileSharing } = useServices();
   const { isDisclaimerAcknowledged } = usePreferences();
-  const deleteUnusedPhotos = useDeleteUnusedPhotos();
-
-  // Removes what an earlier run left behind: shared exports, and photos of an interrupted form.
-  useEffect(() => {
-    fileSharing.deleteCachedFiles();
-    deleteUnusedPhotos();
-  }, [fileSharing, deleteUnusedPhotos]);
+  useLaunchCleanup();
 
   return (
     <DisplayProvider settings={settings}>

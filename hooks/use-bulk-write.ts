@@ -4,7 +4,7 @@ import { useComparisonStore } from '@/context/comparison-store';
 import { EMPTY_COMPARISON_DRAFT } from '@/lib/comparison/comparison-draft';
 import { refreshAllQueries } from './journal-queries';
 import { usePruneComparisonDraft } from './use-comparison';
-import { useDeleteUnusedPhotos } from './use-photo-cleanup';
+import { useDeleteUnusedPhotos } from './use-file-cleanup';
 
 /** Returns a function that aligns the queries, the draft and the photos with the database. */
 export function useRefreshAfterBulkWrite(): () => Promise<void> {

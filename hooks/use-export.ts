@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useServices, type ExportFileType } from '@/context/app-services';
 import { writeCsvExport } from '@/lib/backup/csv-export';
@@ -21,6 +22,10 @@ export function useExport(): ExportController {
   const updatePreferences = useUpdatePreferences();
   const [state, setState] = useState<ExportState>({ status: 'idle' });
   const reportProgress = (progress: number): void => setState({ status: 'running', progress });
+  const isRunning = state.status === 'running';
+
+  // Leaving and returning would allow a second export, which deletes the file being written.
+  usePreventRemove(isRunning, () => undefined);
 
   const startExport = useExclusiveAction(async (type: ExportFileType) => {
     reportProgress(0);
@@ -44,5 +49,5 @@ export function useExport(): ExportController {
     }
   });
 
-  return { state, isRunning: state.status === 'running', startExport };
+  return { state, isRunning, startExport };
 }

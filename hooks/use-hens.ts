@@ -9,7 +9,7 @@ import { useServices } from '@/context/app-services';
 import type { Hen, HenSummary } from '@/lib/hens/hen';
 import { getFlockQuery, refreshHens, refreshHensAndEggs } from './journal-queries';
 import { usePruneComparisonDraft } from './use-comparison';
-import { useDeleteUnusedPhotos } from './use-photo-cleanup';
+import { useDeleteUnusedPhotos } from './use-file-cleanup';
 
 const NO_HENS: HenSummary[] = [];
 

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useServices } from '@/context/app-services';
 import { useExclusiveAction } from '@/hooks/use-exclusive-action';
-import { useDeleteUnusedPhotos } from '@/hooks/use-photo-cleanup';
+import { useDeleteUnusedPhotos } from '@/hooks/use-file-cleanup';
 import type { HenInput } from '@/lib/hens/hen';
 import { HenAvatar } from './hen-avatar';
 

@@ -2,12 +2,12 @@ import { z } from 'zod';
 
 export const MAX_NOTES_LENGTH = 500;
 
-// iOS truncates a bound string at NUL, and an unpaired surrogate has no UTF-8 encoding. With the u
-// flag, the surrogate range does not match the halves of a valid pair.
-const UNSTORABLE_CHARACTERS = /[\0\ud800-\udfff]/gu;
+// iOS truncates a bound string at NUL, and an unpaired surrogate has no UTF-8 encoding. The group
+// captures valid pairs, which the replacement keeps.
+const UNSTORABLE_CHARACTERS = /([\ud800-\udbff][\udc00-\udfff])|[\0\ud800-\udfff]/g;
 
 export function sanitizeText(text: string): string {
-  return text.replace(UNSTORABLE_CHARACTERS, '').trim();
+  return text.replace(UNSTORABLE_CHARACTERS, '$1').trim();
 }
 
 /** Sanitized text of at most `maxLength` code points. */

@@ -56,6 +56,14 @@ describe('export', () => {
     expect(screen.getByRole('progressbar', { name: 'Creating the file' })).toBeVisible();
   });
 
+  test('keeps Settings open while it runs', async () => {
+    const app = await openSettings();
+    jest.spyOn(app.repository, 'readSnapshot').mockReturnValue(new Promise(() => undefined));
+    await press('Export all records');
+    await press('Back');
+    expectScreen('Settings');
+  });
+
   test('that fails says so and shares nothing', async () => {
     const app = await openSettings();
     app.failStatements(/FROM eggs/);
