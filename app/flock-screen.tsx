@@ -5,8 +5,9 @@ import { useRetiredHenPrompt } from '@/components/hens/retired-hen-prompt';
 import { ImportSheet } from '@/components/settings/import-sheet';
 import { Button, IconButton } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
-import { QueryBoundary } from '@/components/ui/query-boundary';
+import { LoadingState, QueryBoundary } from '@/components/ui/query-boundary';
 import { ActionBar, HeaderButton, Screen, ScrollContent } from '@/components/ui/screen';
+import { useWeekColoursQuery } from '@/hooks/use-eggs';
 import { useFlockQuery } from '@/hooks/use-hens';
 import { useImport } from '@/hooks/use-import';
 import { isActiveHen } from '@/lib/hens/flock';
@@ -15,6 +16,7 @@ import type { ScreenProps } from './routes';
 
 export function FlockScreen({ navigation }: ScreenProps<'Flock'>): ReactElement {
   const flockQuery = useFlockQuery();
+  const weekQuery = useWeekColoursQuery();
   const importer = useImport();
   const retiredHenPrompt = useRetiredHenPrompt((henId) => navigation.navigate('NewEgg', { henId }));
   const openHenForm = (): void => navigation.navigate('HenForm', {});
@@ -34,10 +36,13 @@ export function FlockScreen({ navigation }: ScreenProps<'Flock'>): ReactElement 
         </ScrollContent>
       );
     }
+    // Both reads start together, so the summary card appears with the list instead of after it.
+    if (weekQuery.isPending) return <LoadingState />;
     return (
       <>
         <FlockList
           hens={hens}
+          weekQuery={weekQuery}
           onOpenHen={(hen) => navigation.navigate('HenDetail', { henId: hen.id })}
           onAddEgg={retiredHenPrompt.requestEgg}
           onOpenEgg={(egg) => navigation.navigate('EggDetail', { eggId: egg.id })}

@@ -48,15 +48,16 @@ export function StartupGate(): ReactElement | null {
   const settings = useSettingsQuery();
   const preferences = usePreferencesQuery();
   const flock = useFlockQuery();
-  const queries = [settings, preferences, flock];
-  const isReady =
-    (areFontsLoaded || fontError !== null) && queries.every((query) => query.isFetched);
+  const canRender =
+    (areFontsLoaded || fontError !== null) && settings.isFetched && preferences.isFetched;
+  // The navigator mounts under the splash screen while the flock is still being read.
+  const isReady = canRender && flock.isFetched;
 
   useEffect(() => {
     if (isReady) hideSplashScreen();
   }, [isReady, hideSplashScreen]);
 
-  if (!isReady) return null;
+  if (!canRender) return null;
   return (
     <ThemeProvider appearance={preferences.data?.appearance ?? 'system'}>
       <ThemedStatusBar />
@@ -66,7 +67,7 @@ export function StartupGate(): ReactElement | null {
         ) : (
           <DatabaseErrorScreen
             error={settings.error ?? preferences.error}
-            onRetry={() => queries.forEach((query) => void query.refetch())}
+            onRetry={() => [settings, preferences, flock].forEach((query) => void query.refetch())}
           />
         )}
         <ToastHost />

@@ -6,7 +6,7 @@ import { toCalendarDate } from '@/lib/dates/calendar-date';
 import { BrowserDateTimePicker } from './browser-date-time-picker';
 import { browserFilePicker, browserFileSharing } from './browser-files';
 import { browserPhotoStore } from './browser-photo-store';
-import { applyBrowserFontScale } from './browser-font-scale';
+import { applyBrowserFontScale, retainCoveredScreenLayout } from './browser-styles';
 import { injectFailure } from './failure-injection';
 import { generateSampleRecords } from './sample-records';
 
@@ -36,6 +36,7 @@ async function createPreviewServices(services: AppServices): Promise<AppServices
   if (parameters.has('sample')) await loadSampleIfEmpty(services);
   const fontScale = Number(parameters.get('fontScale') ?? 1);
   applyBrowserFontScale(fontScale);
+  retainCoveredScreenLayout();
   return {
     ...injectFailure(
       {

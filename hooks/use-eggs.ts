@@ -8,6 +8,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useServices } from '@/context/app-services';
+import { useDisplay } from '@/context/display-context';
 import type { Egg } from '@/lib/eggs/egg';
 import type { DailyColourCount } from '@/lib/storage/egg-table';
 import {
@@ -38,8 +39,10 @@ export function useEggsByDateQuery(laidDate: string): UseQueryResult<Egg[]> {
   return useQuery(getEggsByDateQuery(useServices().repository, laidDate));
 }
 
-export function useWeekColoursQuery(lastDate: string): UseQueryResult<DailyColourCount[]> {
-  return useQuery(getWeekColoursQuery(useServices().repository, lastDate));
+/** The seven days up to today. Keeps the previous result while a new day loads. */
+export function useWeekColoursQuery(): UseQueryResult<DailyColourCount[]> {
+  const query = getWeekColoursQuery(useServices().repository, useDisplay().today);
+  return useQuery({ ...query, placeholderData: keepPreviousData });
 }
 
 /** `originalEgg` is the stored record of an edited egg, whose previous hen also changes. */

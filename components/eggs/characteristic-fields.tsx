@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { Field } from '@/components/ui/field';
 import { InlineMessage } from '@/components/ui/inline-message';
@@ -11,7 +11,7 @@ import { ColourField, ShapeField, TextureField } from './appearance-fields';
 import { DefectsField } from './defects-field';
 
 /** The egg fields below the date. Requires a FormProvider of EggFormValues. */
-export function CharacteristicFields(): ReactElement {
+export const CharacteristicFields = memo(function CharacteristicFields(): ReactElement {
   const { weightUnit } = useDisplay();
   const {
     field: { ref },
@@ -42,4 +42,4 @@ export function CharacteristicFields(): ReactElement {
       />
     </>
   );
-}
+});

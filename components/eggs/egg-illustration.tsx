@@ -1,4 +1,4 @@
-import { useId, type ReactElement } from 'react';
+import { memo, useId, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { ClipPath, Defs, G, Path, RadialGradient, Stop } from 'react-native-svg';
 import {
@@ -22,7 +22,11 @@ interface EggIllustrationProps {
 }
 
 /** Draws an egg from its record. Decorative: the text beside it carries the same facts. */
-export function EggIllustration({ egg, width, outlineColor }: EggIllustrationProps): ReactElement {
+export const EggIllustration = memo(function EggIllustration({
+  egg,
+  width,
+  outlineColor,
+}: EggIllustrationProps): ReactElement {
   const { colors } = useTheme();
   const id = useId();
   const { colour, shape, texture, defects = [] } = egg;
@@ -87,4 +91,4 @@ export function EggIllustration({ egg, width, outlineColor }: EggIllustrationPro
       </Svg>
     </View>
   );
-}
+});

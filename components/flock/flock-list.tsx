@@ -1,3 +1,4 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { NoMatchingHens, useHenSearch } from '@/components/hens/hen-search';
@@ -11,6 +12,7 @@ import { usePreferences, useUpdatePreferences } from '@/hooks/use-settings';
 import type { Egg } from '@/lib/eggs/egg';
 import { isActiveHen, sortHens } from '@/lib/hens/flock';
 import type { HenSummary } from '@/lib/hens/hen';
+import type { DailyColourCount } from '@/lib/storage/egg-table';
 import { HenCard } from './hen-card';
 import { WeekSummaryCard } from './week-summary-card';
 
@@ -21,12 +23,19 @@ const SORT_OPTIONS = [
 
 interface FlockListProps {
   hens: HenSummary[];
+  weekQuery: UseQueryResult<DailyColourCount[]>;
   onOpenHen(hen: HenSummary): void;
   onAddEgg(hen: HenSummary): void;
   onOpenEgg(egg: Egg): void;
 }
 
-export function FlockList({ hens, onOpenHen, onAddEgg, onOpenEgg }: FlockListProps): ReactElement {
+export function FlockList({
+  hens,
+  weekQuery,
+  onOpenHen,
+  onAddEgg,
+  onOpenEgg,
+}: FlockListProps): ReactElement {
   const { flockSortOrder, showsRetiredHens } = usePreferences();
   const updatePreferences = useUpdatePreferences();
   const sortedHens = useMemo(() => sortHens(hens, flockSortOrder), [hens, flockSortOrder]);
@@ -35,7 +44,7 @@ export function FlockList({ hens, onOpenHen, onAddEgg, onOpenEgg }: FlockListPro
   const header = (
     <Column style={styles.header}>
       {input}
-      {!isSearching && <WeekSummaryCard onOpenEgg={onOpenEgg} />}
+      {!isSearching && <WeekSummaryCard query={weekQuery} onOpenEgg={onOpenEgg} />}
       <Row wraps spreads gap={8}>
         <ChipGroup role="radiogroup" aria-label="Sort by">
           {SORT_OPTIONS.map(({ value, label }) => (

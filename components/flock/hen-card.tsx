@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { EggIllustration } from '@/components/eggs/egg-illustration';
 import { HenAvatar } from '@/components/hens/hen-avatar';
@@ -14,6 +14,29 @@ import { useTheme } from '@/context/theme-context';
 import type { HenSummary } from '@/lib/hens/hen';
 import { formatBreedAndEggCount, formatLastEgg } from '@/lib/hens/hen-format';
 
+// A save replaces only the summary of its own hen, so the other cards skip this render.
+const HenCardContent = memo(function HenCardContent({ hen }: { hen: HenSummary }): ReactElement {
+  const display = useDisplay();
+  return (
+    <>
+      <HenAvatar hen={hen} size={52} />
+      <Column fills gap={1}>
+        <Row wraps gap={8} rowGap={2}>
+          <Text variant="title">{hen.name}</Text>
+          <HenStatusBadge hen={hen} />
+        </Row>
+        <Text variant="caption">{formatBreedAndEggCount(hen)}</Text>
+        {hen.lastEgg && (
+          <Row gap={5}>
+            <EggIllustration egg={hen.lastEgg} width={13} />
+            <Text variant="caption">{formatLastEgg(hen, display)}</Text>
+          </Row>
+        )}
+      </Column>
+    </>
+  );
+});
+
 interface HenCardProps {
   hen: HenSummary;
   onOpen(): void;
@@ -21,7 +44,6 @@ interface HenCardProps {
 }
 
 export function HenCard({ hen, onOpen, onAddEgg }: HenCardProps): ReactElement {
-  const display = useDisplay();
   const { isLargeText } = useTheme();
   return (
     <Card style={[styles.card, !isLargeText && styles.horizontalCard]}>
@@ -29,20 +51,7 @@ export function HenCard({ hen, onOpen, onAddEgg }: HenCardProps): ReactElement {
         style={[styles.summary, !isLargeText && styles.horizontalSummary]}
         onPress={onOpen}
       >
-        <HenAvatar hen={hen} size={52} />
-        <Column fills gap={1}>
-          <Row wraps gap={8} rowGap={2}>
-            <Text variant="title">{hen.name}</Text>
-            <HenStatusBadge hen={hen} />
-          </Row>
-          <Text variant="caption">{formatBreedAndEggCount(hen)}</Text>
-          {hen.lastEgg && (
-            <Row gap={5}>
-              <EggIllustration egg={hen.lastEgg} width={13} />
-              <Text variant="caption">{formatLastEgg(hen, display)}</Text>
-            </Row>
-          )}
-        </Column>
+        <HenCardContent hen={hen} />
       </Touchable>
       <Button
         label="Egg"

@@ -1,3 +1,4 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/button';
@@ -7,19 +8,23 @@ import { Touchable } from '@/components/ui/touchable';
 import { RADIUS } from '@/constants/layout';
 import { useDisplay } from '@/context/display-context';
 import { useTheme } from '@/context/theme-context';
-import { useWeekColoursQuery } from '@/hooks/use-eggs';
 import { listWeekEndingOn } from '@/lib/dates/calendar-date';
 import { formatDatePattern } from '@/lib/dates/date-format';
 import type { Egg } from '@/lib/eggs/egg';
 import { sumCounts } from '@/lib/statistics/egg-statistics';
+import type { DailyColourCount } from '@/lib/storage/egg-table';
 import { formatCount, formatInteger } from '@/lib/text/text-format';
 import { DayEggsSheet } from './day-eggs-sheet';
 import { EGG_STACK_SIZE, EggStack } from './egg-stack';
 
-export function WeekSummaryCard({ onOpenEgg }: { onOpenEgg(egg: Egg): void }): ReactElement {
+interface WeekSummaryCardProps {
+  query: UseQueryResult<DailyColourCount[]>;
+  onOpenEgg(egg: Egg): void;
+}
+
+export function WeekSummaryCard({ query, onOpenEgg }: WeekSummaryCardProps): ReactElement {
   const { today } = useDisplay();
   const { colors } = useTheme();
-  const query = useWeekColoursQuery(today);
   const [openDay, setOpenDay] = useState<{ date: string; eggCount: number } | null>(null);
 
   if (query.isError) {
@@ -50,21 +55,17 @@ export function WeekSummaryCard({ onOpenEgg }: { onOpenEgg(egg: Egg): void }): R
         <Text variant="label" color="summaryMutedForeground">
           Today
         </Text>
-        {query.isSuccess && (
-          <>
-            <Row wraps gap={6} rowGap={0} style={styles.todayCount}>
-              <Text variant="hero" color="summaryForeground">
-                {formatInteger(todayCount)}
-              </Text>
-              <Text variant="bodyStrong" color="summaryMutedForeground">
-                {todayCount === 1 ? 'egg' : 'eggs'}
-              </Text>
-            </Row>
-            <Text variant="caption" color="summaryMutedForeground" style={styles.weekCount}>
-              {`${formatInteger(sumCounts(weekCounts))} in 7 days`}
-            </Text>
-          </>
-        )}
+        <Row wraps gap={6} rowGap={0} style={styles.todayCount}>
+          <Text variant="hero" color="summaryForeground">
+            {formatInteger(todayCount)}
+          </Text>
+          <Text variant="bodyStrong" color="summaryMutedForeground">
+            {todayCount === 1 ? 'egg' : 'eggs'}
+          </Text>
+        </Row>
+        <Text variant="caption" color="summaryMutedForeground" style={styles.weekCount}>
+          {`${formatInteger(sumCounts(days.flatMap((day) => day.colourCounts)))} in 7 days`}
+        </Text>
       </Column>
       <Row gap={0} style={styles.week}>
         {days.map((day) => (

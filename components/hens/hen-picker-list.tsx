@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CardSegment, getSegmentPosition } from '@/components/ui/card';
 import { CheckMark, Chevron, ListRow } from '@/components/ui/list-row';
@@ -20,7 +20,8 @@ interface HenPickerListProps {
 
 /** Every hen in name order, retired ones included. */
 export function HenPickerList({ role, selectedHenIds, onPress }: HenPickerListProps): ReactElement {
-  const { matches, input } = useHenSearch(sortHensByName(useHens()));
+  const hens = useHens();
+  const { matches, input } = useHenSearch(useMemo(() => sortHensByName(hens), [hens]));
 
   function renderHen({ item: hen, index }: { item: HenSummary; index: number }): ReactElement {
     const isChecked = selectedHenIds?.includes(hen.id);

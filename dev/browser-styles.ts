@@ -11,3 +11,13 @@ export function applyBrowserFontScale(fontScale: number): void {
     }
   }
 }
+
+/**
+ * Keeps covered screens laid out, as the native stack does. The web stack sets display: none on
+ * them, where FlashList measures every row as 0 high and mounts the whole list.
+ */
+export function retainCoveredScreenLayout(): void {
+  const style = document.createElement('style');
+  style.textContent = `[aria-hidden='true'][style*='display: none'] { display: flex !important; visibility: hidden; }`;
+  document.head.append(style);
+}
