@@ -1,4 +1,3 @@
-import { env } from 'node:process';
 import { defineConfig } from '@playwright/test';
 import { getChromiumOptions } from './scripts/chromium';
 
@@ -11,7 +10,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: {
-    baseURL: env.PREVIEW_URL,
+    baseURL: process.env.PREVIEW_URL as string | undefined,
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     launchOptions: getChromiumOptions(),

@@ -35,7 +35,7 @@ export const SHELL_SHADING_STOPS = [
 ];
 
 /** A stroked path with round caps, so a near-zero-length subpath is a dot of diameter `width`. */
-export interface MarkLayer {
+interface MarkLayer {
   path: string;
   width: number;
   color: string;

@@ -3,7 +3,7 @@ import { createStore, useStore, type StoreApi } from 'zustand';
 import { EMPTY_COMPARISON_DRAFT, type ComparisonDraft } from '@/lib/comparison/comparison-draft';
 import { useRequiredContext } from './use-required-context';
 
-export type ComparisonStore = StoreApi<ComparisonDraft>;
+type ComparisonStore = StoreApi<ComparisonDraft>;
 
 export function createComparisonStore(): ComparisonStore {
   return createStore(() => EMPTY_COMPARISON_DRAFT);

@@ -12,7 +12,7 @@ import {
 
 type Step = (page: Page) => Promise<unknown>;
 
-export interface Scene {
+interface Scene {
   name: string;
   /** The preview's `fail` option. */
   failure?: string;

@@ -18,6 +18,7 @@ import type { HenSummary } from '@/lib/hens/hen';
 import { formatCount } from '@/lib/text/text-format';
 
 const WEIGHT_INPUT_WIDTH = 90;
+const NAME_PADDING = 18;
 /** A longer name takes its own line above the weight field. */
 const MAX_INLINE_NAME_LENGTH = 20;
 
@@ -70,7 +71,9 @@ export function BatchRow({
         >
           <CheckMark isChecked={isChecked} />
           <EggIllustration egg={isChecked ? values : {}} width={30} />
-          <Text variant="bodyStrong">{hen.name}</Text>
+          <Text variant="bodyStrong" style={styles.name}>
+            {hen.name}
+          </Text>
         </Touchable>
         {isChecked && (
           <Input
@@ -111,13 +114,13 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,
-    paddingVertical: 8,
     paddingRight: 6,
   },
+  name: { paddingVertical: NAME_PADDING },
   fullWidthCheckbox: { flexBasis: '100%' },
   weightFrame: { minHeight: 48, marginVertical: 6 },
   weightInput: { textAlign: 'right', paddingLeft: 4 },
   details: { paddingLeft: 34, paddingBottom: 10 },
   // Tucks the caption under the name. Taps on it still reach the checkbox.
-  uncheckedDetails: { paddingLeft: 72, marginTop: -18, pointerEvents: 'none' },
+  uncheckedDetails: { paddingLeft: 72, marginTop: -NAME_PADDING, pointerEvents: 'none' },
 });

@@ -58,7 +58,8 @@ export function ColourField(): ReactElement {
         <TextField<EggFormValues>
           name="colourNote"
           label="Colour note"
-          placeholder="Describe the colour (optional)"
+          autoFocus={isNoteRequested && !colourNote}
+          placeholder="Optional"
           characterLimit={MAX_COLOUR_NOTE_LENGTH}
         />
       )}

@@ -46,7 +46,7 @@ export function DefectsField(): ReactElement {
         <TextField<EggFormValues>
           name="defectNote"
           label="Defect note"
-          placeholder="Describe the defect (optional)"
+          placeholder="Optional"
           characterLimit={MAX_DEFECT_NOTE_LENGTH}
         />
       )}

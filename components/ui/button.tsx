@@ -22,7 +22,7 @@ const VARIANTS = {
   link: { background: null, border: null, text: 'primary' },
 } satisfies Record<string, Record<string, ColorName | null>>;
 
-export interface ButtonProps extends TouchableProps {
+interface ButtonProps extends TouchableProps {
   label: string;
   icon?: IconName;
   variant?: keyof typeof VARIANTS;

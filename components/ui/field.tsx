@@ -11,7 +11,7 @@ import { ScrollToViewContext } from './form-scroll-view';
 import { InlineMessage } from './inline-message';
 import { Text } from './text';
 
-export interface FieldProps {
+interface FieldProps {
   label?: string;
   error?: string;
   /** react-hook-form calls `focus` on the first invalid field, which scrolls it into view. */

@@ -108,7 +108,11 @@ export function SheetHeader({ title, subtitle, onBack, onClose }: SheetHeaderPro
 
 export function SheetBody({ children }: { children: ReactNode }): ReactElement {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+    <ScrollView
+      style={styles.scrollView}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.body}
+    >
       {children}
     </ScrollView>
   );
@@ -137,6 +141,8 @@ const styles = StyleSheet.create({
     minHeight: 66,
   },
   headerWithBack: { paddingLeft: 6 },
+  // A ScrollView grows by default, which on a phone would stretch the sheet to full height.
+  scrollView: { flexGrow: 0 },
   body: { padding: SCREEN_PADDING, gap: GAP },
   footer: { paddingHorizontal: SCREEN_PADDING, paddingTop: 8, paddingBottom: SCREEN_PADDING },
 });

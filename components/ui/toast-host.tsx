@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster } from 'sonner-native';
 import { ACTION_BAR_HEIGHT, GAP } from '@/constants/layout';
@@ -7,15 +8,19 @@ import { Icon } from './icon';
 import { textStyles } from './text';
 
 const TOAST_DURATION_MS = 2500;
+const TOAST_ANIMATION = { enter: FadeIn, exit: FadeOut };
 
 export function ToastHost(): ReactElement {
-  const { colors, scheme } = useTheme();
+  const { colors, scheme, isLargeText } = useTheme();
   const insets = useSafeAreaInsets();
+  // With large text the action bar stacks its two buttons.
+  const actionBarHeight = ACTION_BAR_HEIGHT * (isLargeText ? 2 : 1);
   return (
     <Toaster
       position="bottom-center"
-      offset={insets.bottom + ACTION_BAR_HEIGHT + GAP}
+      offset={insets.bottom + actionBarHeight + GAP}
       duration={TOAST_DURATION_MS}
+      animation={TOAST_ANIMATION}
       visibleToasts={1}
       theme={scheme}
       icons={{

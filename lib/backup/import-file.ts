@@ -18,7 +18,8 @@ export interface ImportFile extends JournalRecords {
   exportedAt: string;
 }
 
-const versionSchema = z.object({ appSchemaVersion: z.int() });
+// Checked first, because the rest of another format may differ.
+const versionSchema = z.object({ appSchemaVersion: z.json() });
 
 // The elements are validated separately, in batches.
 const recordListSchema = z.custom<unknown[]>(Array.isArray);
@@ -53,6 +54,7 @@ async function readJson(source: ImportSource): Promise<unknown> {
 function parseEnvelope(json: unknown): z.infer<typeof envelopeSchema> {
   const version = versionSchema.safeParse(json).data?.appSchemaVersion;
   if (version === undefined) throw new ImportFileError('It is not a Shellbook backup.');
+  if (typeof version !== 'number') throw new ImportFileError('Its format version is not a number.');
   if (version !== EXPORT_FORMAT_VERSION) {
     throw new ImportFileError(
       `It uses backup format ${version}, and this version of Shellbook reads format ${EXPORT_FORMAT_VERSION}.`,

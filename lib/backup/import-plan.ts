@@ -2,7 +2,7 @@ import { formatRecordCounts, type RecordCounts } from '@/lib/records/record-coun
 import type { ImportMode, RecordOverlap, TableOverlap } from '@/lib/storage/bulk-write';
 import { capitalizeText } from '@/lib/text/text-format';
 
-export interface ImportChanges {
+interface ImportChanges {
   added: RecordCounts;
   updated: RecordCounts;
   removed: RecordCounts;

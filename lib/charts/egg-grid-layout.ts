@@ -3,7 +3,7 @@ import type { Position } from './chart-layout';
 const MAX_CELL_WIDTH = 16;
 const CELL_ASPECT_RATIO = 1.25;
 
-export interface EggGrid {
+interface EggGrid {
   cellWidth: number;
   /** Returns the center of the cell at `index`, filling rows from the bottom. */
   getCellCenter(index: number): Position;

@@ -8,7 +8,7 @@ const MAX_CONNECTED_GAP_DAYS = 30;
 const MAX_WEEKLY_SPAN_DAYS = 366;
 const MIN_POINTS_PER_WEEK = 2;
 
-export interface SeriesValue {
+interface SeriesValue {
   dayNumber: number;
   value: number;
   /** The line connects only values with the same index. */

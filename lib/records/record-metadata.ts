@@ -2,7 +2,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
 
 const ZONED_TIMESTAMP_PATTERN =
-  /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d([.,]\d+)?)?(Z|[+-]\d\d(:?\d\d)?)$/;
+  /^\d{4}-\d\d-\d\d[T ]\d\d:\d\d(:\d\d([.,]\d+)?)?(Z|[+-]\d\d(:?\d\d)?)$/;
 
 const utcTimestampSchema = z.iso.datetime({ precision: 3 });
 

@@ -6,7 +6,7 @@ export const MAX_NOTES_LENGTH = 500;
 // captures valid pairs, which the replacement keeps.
 const UNSTORABLE_CHARACTERS = /([\ud800-\udbff][\udc00-\udfff])|[\0\ud800-\udfff]/g;
 
-export function sanitizeText(text: string): string {
+function sanitizeText(text: string): string {
   return text.replace(UNSTORABLE_CHARACTERS, '$1').trim();
 }
 

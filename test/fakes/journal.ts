@@ -48,5 +48,3 @@ export function createTestJournal(filePath?: string) {
     },
   };
 }
-
-export type TestJournal = ReturnType<typeof createTestJournal>;

@@ -2,7 +2,7 @@ import { readImportFile } from '@/lib/backup/import-file';
 import { writeJsonExport } from '@/lib/backup/json-export';
 import type { JournalRepository } from '@/lib/storage/journal-repository';
 
-export const EXPORTED_AT = '2027-01-11T08:00:00.000Z';
+const EXPORTED_AT = '2027-01-11T08:00:00.000Z';
 
 export function createImportSource(text: string) {
   return { byteCount: Buffer.byteLength(text), readText: async () => text };

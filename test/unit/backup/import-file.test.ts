@@ -65,6 +65,11 @@ test.each([
     createExportText({ eggs: undefined }),
     'It has a missing or invalid list of eggs.',
   ],
+  [
+    'a version as text',
+    createExportText({ appSchemaVersion: '1' }),
+    'Its format version is not a number.',
+  ],
   ['a null egg', createExportText({ eggs: [null] }), 'Egg 1 is not a record.'],
   [
     'a blank name',
