@@ -3,21 +3,19 @@ import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { SHELL_COLORS, SHELL_HIGHLIGHT_COLOR } from '@/constants/egg-artwork';
 import { useTheme } from '@/context/theme-context';
-import type { Position } from '@/lib/charts/chart-layout';
+import { formatCoordinates } from '@/lib/charts/chart-layout';
 import { layoutEggGrid } from '@/lib/charts/egg-grid-layout';
-import type { DailyColourCount } from '@/lib/storage/egg-table';
 import { sumCounts } from '@/lib/statistics/egg-statistics';
+import type { DailyColourCount } from '@/lib/storage/egg-table';
 
 export const EGG_STACK_SIZE = { width: 28, height: 88 };
 
-/** An egg outline around `center`; `radius` is half its width. */
-function createEggPath({ x, y }: Position, radius: number): string {
-  const top = y - 1.3 * radius;
-  const waist = y + 0.25 * radius;
+/** Relative path commands for an egg around the current point. `radius` is half its width. */
+function createEggCommands(radius: number): string {
+  const scale = (x: number, y: number): string => formatCoordinates(x * radius, y * radius);
   return (
-    `M${x} ${top}C${x + radius / 2} ${top} ${x + radius} ${y - radius / 2} ${x + radius} ${waist}` +
-    `A${radius} ${radius} 0 0 1 ${x - radius} ${waist}` +
-    `C${x - radius} ${y - radius / 2} ${x - radius / 2} ${top} ${x} ${top}Z`
+    `m${scale(-1, 0.25)}c${scale(0, -0.75)} ${scale(0.5, -1.55)} ${scale(1, -1.55)}` +
+    `s${scale(1, 0.8)} ${scale(1, 1.55)}a${scale(1, 1)} 0 0 1 ${scale(-2, 0)}Z`
   );
 }
 
@@ -32,34 +30,35 @@ export function EggStack({ colourCounts, capacity }: EggStackProps): ReactElemen
   const { colors } = useTheme();
   const grid = layoutEggGrid(capacity, EGG_STACK_SIZE.width, EGG_STACK_SIZE.height);
   const radius = grid.cellWidth * 0.43;
-  const centers = Array.from({ length: sumCounts(colourCounts) }, (_, index) =>
-    grid.getCellCenter(index),
-  );
-  const highlightPath = centers
-    .map(({ x, y }) => createEggPath({ x: x - radius * 0.3, y: y - radius * 0.35 }, radius * 0.3))
-    .join('');
+  const eggCommands = createEggCommands(radius);
+  const highlightCommands = `m${formatCoordinates(-0.3 * radius, -0.35 * radius)}${createEggCommands(0.3 * radius)}`;
+
+  function repeatAtCells(commands: string, firstIndex: number, cellCount: number): string {
+    const centers = Array.from({ length: cellCount }, (_, index) =>
+      grid.getCellCenter(firstIndex + index),
+    );
+    return centers.map(({ x, y }) => `M${formatCoordinates(x, y)}${commands}`).join('');
+  }
 
   return (
     <View aria-hidden>
       <Svg {...EGG_STACK_SIZE}>
-        {colourCounts.map(({ colour, count }, index) => {
-          const firstIndex = sumCounts(colourCounts.slice(0, index));
-          const eggPaths = centers
-            .slice(firstIndex, firstIndex + count)
-            .map((center) => createEggPath(center, radius));
-          return (
-            <Path
-              key={colour ?? 'unrecorded'}
-              d={eggPaths.join('')}
-              fill={colour ? SHELL_COLORS[colour] : 'none'}
-              stroke={colors.summaryMutedForeground}
-              strokeOpacity={colour ? 0.3 : 1}
-              strokeWidth={radius / 8}
-              strokeDasharray={colour ? undefined : [radius / 3, radius / 4]}
-            />
-          );
-        })}
-        <Path d={highlightPath} fill={SHELL_HIGHLIGHT_COLOR} fillOpacity={0.28} />
+        {colourCounts.map(({ colour, count }, index) => (
+          <Path
+            key={colour ?? 'unrecorded'}
+            d={repeatAtCells(eggCommands, sumCounts(colourCounts.slice(0, index)), count)}
+            fill={colour ? SHELL_COLORS[colour] : 'none'}
+            stroke={colors.summaryMutedForeground}
+            strokeOpacity={colour ? 0.3 : 1}
+            strokeWidth={radius / 8}
+            strokeDasharray={colour ? undefined : [radius / 3, radius / 4]}
+          />
+        ))}
+        <Path
+          d={repeatAtCells(highlightCommands, 0, sumCounts(colourCounts))}
+          fill={SHELL_HIGHLIGHT_COLOR}
+          fillOpacity={0.28}
+        />
       </Svg>
     </View>
   );

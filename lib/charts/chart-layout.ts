@@ -56,7 +56,8 @@ function findExtent(points: SeriesPoint[], key: 'dayNumber' | 'value'): Interval
   return [minimum, maximum];
 }
 
-function formatCoordinates(x: number, y: number): string {
+/** Formats an SVG coordinate pair to a tenth of a dp, which keeps long paths short. */
+export function formatCoordinates(x: number, y: number): string {
   return `${Math.round(x * 10) / 10} ${Math.round(y * 10) / 10}`;
 }
 
