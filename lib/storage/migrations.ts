@@ -50,7 +50,9 @@ export class NewerDatabaseError extends Error {
 }
 
 // foreign_keys is off by default and applies per connection. secure_delete overwrites deleted text.
+// page_size applies to a new file only. It halves the reads of the index scan that counts eggs.
 const CONNECTION_PRAGMAS = `
+  PRAGMA page_size = 8192;
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
   PRAGMA foreign_keys = ON;
