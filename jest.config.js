@@ -1,4 +1,4 @@
-const common = {
+const commonOptions = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/dev/dist', '<rootDir>/dist'],
 };
@@ -17,7 +17,7 @@ const TRANSFORMED_PACKAGES = [
 
 function createPlatformProject(platform) {
   return {
-    ...common,
+    ...commonOptions,
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/{screens,device}/**/*.test.{ts,tsx}'],
@@ -33,7 +33,7 @@ function createPlatformProject(platform) {
 
 function createTimeZoneProject(timeZone) {
   return {
-    ...common,
+    ...commonOptions,
     displayName: timeZone,
     testEnvironment: '<rootDir>/test/support/time-zone-environment.js',
     testEnvironmentOptions: { timeZone },
@@ -44,7 +44,7 @@ function createTimeZoneProject(timeZone) {
 module.exports = {
   testTimeout: 60_000,
   projects: [
-    { ...common, displayName: 'unit', testMatch: ['<rootDir>/test/unit/**/*.test.ts'] },
+    { ...commonOptions, displayName: 'unit', testMatch: ['<rootDir>/test/unit/**/*.test.ts'] },
     ...['Pacific/Kiritimati', 'Pacific/Pago_Pago', 'America/Chicago'].map(createTimeZoneProject),
     ...['ios', 'android'].map(createPlatformProject),
   ],

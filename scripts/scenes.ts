@@ -2,15 +2,20 @@
 import type { Page } from '@playwright/test';
 import { generateRecords } from '@/dev/sample-records';
 import { toCalendarDate } from '@/lib/dates/calendar-date';
+import { pressControl, serializeRecords } from './preview-actions';
 import {
-  chooseImportFile,
-  fillField,
-  findControl,
-  pressControl,
-  serializeRecords,
-} from './preview-actions';
-
-type Step = (page: Page) => Promise<unknown>;
+  enterText,
+  importText,
+  pressButton,
+  scrollDown,
+  scrollToHeading,
+  searchHens,
+  selectOption,
+  toggleCheckbox,
+  toggleSwitch,
+  waitForText,
+  type Step,
+} from './scene-steps';
 
 interface Scene {
   name: string;
@@ -19,86 +24,40 @@ interface Scene {
   steps: Step[];
 }
 
-const press =
-  (name: string | RegExp): Step =>
-  (page) =>
-    pressControl(page, name);
-const select =
-  (name: string | RegExp): Step =>
-  (page) =>
-    pressControl(page, name, 'radio');
-const check =
-  (name: string | RegExp): Step =>
-  (page) =>
-    pressControl(page, name, 'checkbox');
-const toggle =
-  (name: RegExp): Step =>
-  (page) =>
-    pressControl(page, name, 'switch');
-const fill =
-  (name: string | RegExp, text: string): Step =>
-  (page) =>
-    fillField(page, name, text);
-const waitForText =
-  (text: string): Step =>
-  (page) =>
-    page.getByText(text).last().waitFor();
-const importText =
-  (text: string): Step =>
-  (page) =>
-    chooseImportFile(page, Buffer.from(text));
-const scrollToHeading =
-  (name: string): Step =>
-  (page) =>
-    findControl(page, name, 'heading').evaluate((heading) => heading.scrollIntoView());
-const search =
-  (text: string): Step =>
-  async (page) => {
-    const input = findControl(page, 'Search hens', 'textbox');
-    await findControl(page, 'Done').or(findControl(page, 'Add hen')).last().waitFor();
-    if (await input.isVisible()) await input.fill(text);
-  };
-const scrollDown =
-  (distance: number): Step =>
-  async (page) => {
-    await page.mouse.move(8, 300);
-    await page.mouse.wheel(0, distance);
-  };
-
 const EGG_ROW = /^(Today|Yesterday|\d\d\/\d\d\/\d{4})/;
 const COMPARED_HENS = ['Pepper', 'Juniper', 'Cocoa', 'Olive'];
 const OTHER_BACKUP = serializeRecords(
   generateRecords({ henCount: 2, eggCount: 67, today: toCalendarDate(new Date()), seed: 5 }),
 );
 
-const openHen = [search('Pepper'), press(/^Pepper/), waitForText('Mean weight')];
-const openEgg = [
-  ...openHen,
+const OPEN_HEN = [searchHens('Pepper'), pressButton(/^Pepper/), waitForText('Mean weight')];
+const OPEN_EGG = [
+  ...OPEN_HEN,
   scrollDown(400),
   (page: Page) => page.getByRole('button', { name: EGG_ROW }).first().click(),
 ];
-const openEggForm = [search('Pepper'), press(/^Add egg for Pepper/)];
-const openHistory = [...openHen, press('History')];
-const openBatch = [
-  press('Log eggs'),
-  toggle(/^No defects/),
-  check(/^Cocoa/),
-  fill(/^Weight for Cocoa/, '66'),
+const OPEN_EGG_FORM = [searchHens('Pepper'), pressButton(/^Add egg for Pepper/)];
+const OPEN_HISTORY = [...OPEN_HEN, pressButton('History')];
+const OPEN_BATCH = [
+  pressButton('Log eggs'),
+  toggleSwitch(/^No defects/),
+  toggleCheckbox(/^Cocoa/),
+  enterText(/^Weight for Cocoa/, '66'),
 ];
-const chooseEggs = COMPARED_HENS.flatMap((name): Step[] => [
-  search(name),
-  press(new RegExp(`^${name}`)),
+const CHOOSE_EGGS = COMPARED_HENS.flatMap((name): Step[] => [
+  searchHens(name),
+  pressButton(new RegExp(`^${name}`)),
   (page) => page.getByRole('checkbox', { name: EGG_ROW }).first().click(),
-  press('Back'),
+  pressButton('Back'),
 ]);
-const chooseHens = [
-  press('Compare'),
-  select('Hens'),
-  press(/^Choose hens/),
-  ...COMPARED_HENS.flatMap((name) => [search(name), check(new RegExp(`^${name}`))]),
+const CHOOSE_HENS = [
+  pressButton('Compare'),
+  selectOption('Hens'),
+  pressButton(/^Choose hens/),
+  ...COMPARED_HENS.flatMap((name) => [searchHens(name), toggleCheckbox(new RegExp(`^${name}`))]),
 ];
-const openImport = [
-  press('Settings'),
+const OPEN_IMPORT = [
+  pressButton('Settings'),
   importText(OTHER_BACKUP),
   waitForText('Merge with my records'),
 ];
@@ -107,143 +66,186 @@ const openImport = [
 export const EMPTY_SCENES: Scene[] = [
   { name: 'database-error', failure: 'open', steps: [waitForText('Could not open')] },
   { name: 'first-launch', steps: [waitForText('Get started')] },
-  { name: 'flock-empty', steps: [press('Get started'), waitForText('No hens yet')] },
-  { name: 'compare-no-hens', steps: [press('Compare')] },
-  { name: 'hen-form-invalid', steps: [press('Add hen'), press('Save')] },
+  { name: 'flock-empty', steps: [pressButton('Get started'), waitForText('No hens yet')] },
+  { name: 'compare-no-hens', steps: [pressButton('Compare')] },
+  { name: 'hen-form-invalid', steps: [pressButton('Add hen'), pressButton('Save')] },
   {
     name: 'hen-form-photo-denied',
     failure: 'photo',
-    steps: [press('Add hen'), press('Choose photo')],
+    steps: [pressButton('Add hen'), pressButton('Choose photo')],
   },
   {
     name: 'flock-all-retired',
     steps: [
-      press('Add hen'),
-      fill('Name', 'Wren'),
-      select('Retired'),
-      press('Save'),
+      pressButton('Add hen'),
+      enterText('Name', 'Wren'),
+      selectOption('Retired'),
+      pressButton('Save'),
       waitForText('Hen saved'),
     ],
   },
-  { name: 'retired-prompt', steps: [check('Show retired'), press('Add egg for Wren')] },
-  { name: 'hen-detail-empty', steps: [press(/^Wren/)] },
-  { name: 'history-empty', steps: [press(/^Wren/), press('History')] },
-  { name: 'day-empty', steps: [check('Show retired'), press(/^Sunday/)] },
+  {
+    name: 'retired-prompt',
+    steps: [toggleCheckbox('Show retired'), pressButton('Add egg for Wren')],
+  },
+  { name: 'hen-detail-empty', steps: [pressButton(/^Wren/)] },
+  { name: 'history-empty', steps: [pressButton(/^Wren/), pressButton('History')] },
+  { name: 'day-empty', steps: [toggleCheckbox('Show retired'), pressButton(/^Sunday/)] },
 ];
 
 /** In any order, with the sample flock loaded. None changes a record. */
 export const SAMPLE_SCENES: Scene[] = [
   { name: 'flock', steps: [waitForText('in 7 days')] },
   { name: 'flock-scrolled', steps: [waitForText('in 7 days'), scrollDown(420)] },
-  { name: 'flock-search', steps: [search('no such hen')] },
-  { name: 'day-eggs', steps: [press(/^Sunday/)] },
-  { name: 'hen-form', steps: [press('Add hen'), fill('Name', 'Pepper')] },
+  { name: 'flock-search', steps: [searchHens('no such hen')] },
+  { name: 'day-eggs', steps: [pressButton(/^Sunday/)] },
+  { name: 'hen-form', steps: [pressButton('Add hen'), enterText('Name', 'Pepper')] },
   {
     name: 'date-picker',
-    steps: [press('Add hen'), (page) => pressControl(page, 'Hatch date', 'combobox')],
+    steps: [pressButton('Add hen'), (page) => pressControl(page, 'Hatch date', 'combobox')],
   },
-  { name: 'discard-prompt', steps: [press('Add hen'), fill('Name', 'Fern'), press('Cancel')] },
-  { name: 'hen-detail', steps: openHen },
-  { name: 'hen-detail-scrolled', steps: [...openHen, scrollDown(800)] },
-  { name: 'hen-detail-loading', failure: 'stall', steps: openHen.slice(0, -1) },
-  { name: 'hen-detail-failed', failure: 'read', steps: openHen.slice(0, -1) },
-  { name: 'hen-delete', steps: [...openHen, press('Delete')] },
-  { name: 'egg-filter', steps: [...openHen, press('Filter'), check('Light brown')] },
+  {
+    name: 'discard-prompt',
+    steps: [pressButton('Add hen'), enterText('Name', 'Fern'), pressButton('Cancel')],
+  },
+  { name: 'hen-detail', steps: OPEN_HEN },
+  { name: 'hen-detail-scrolled', steps: [...OPEN_HEN, scrollDown(800)] },
+  { name: 'hen-detail-loading', failure: 'stall', steps: OPEN_HEN.slice(0, -1) },
+  { name: 'hen-detail-failed', failure: 'read', steps: OPEN_HEN.slice(0, -1) },
+  { name: 'hen-delete', steps: [...OPEN_HEN, pressButton('Delete')] },
+  {
+    name: 'egg-filter',
+    steps: [...OPEN_HEN, pressButton('Filter'), toggleCheckbox('Light brown')],
+  },
   {
     name: 'egg-filter-applied',
-    steps: [...openHen, press('Filter'), check('Rough'), press(/^Show \d/), scrollDown(200)],
+    steps: [
+      ...OPEN_HEN,
+      pressButton('Filter'),
+      toggleCheckbox('Rough'),
+      pressButton(/^Show \d/),
+      scrollDown(200),
+    ],
   },
   {
     name: 'egg-filter-no-match',
-    steps: [...openHen, press('Filter'), check('Blue'), press(/^Show \d/), scrollDown(2000)],
+    steps: [
+      ...OPEN_HEN,
+      pressButton('Filter'),
+      toggleCheckbox('Blue'),
+      pressButton(/^Show \d/),
+      scrollDown(2000),
+    ],
   },
   {
     name: 'egg-form',
-    steps: [...openEggForm, press('Same as last egg'), fill('Weight', '58.4'), scrollDown(-2000)],
+    steps: [
+      ...OPEN_EGG_FORM,
+      pressButton('Same as last egg'),
+      enterText('Weight', '58.4'),
+      scrollDown(-2000),
+    ],
   },
-  { name: 'egg-form-empty-error', steps: [...openEggForm, press('Save')] },
+  { name: 'egg-form-empty-error', steps: [...OPEN_EGG_FORM, pressButton('Save')] },
   {
     name: 'egg-form-invalid',
     steps: [
-      ...openEggForm,
-      check('Calcium deposits'),
-      fill(/^Thickness/, '1.5'),
+      ...OPEN_EGG_FORM,
+      toggleCheckbox('Calcium deposits'),
+      enterText(/^Thickness/, '1.5'),
       scrollDown(-2000),
-      press('Save'),
+      pressButton('Save'),
     ],
   },
   {
     name: 'egg-form-save-failed',
     failure: 'write',
-    steps: [...openEggForm, fill('Weight', '58.4'), press('Save')],
+    steps: [...OPEN_EGG_FORM, enterText('Weight', '58.4'), pressButton('Save')],
   },
-  { name: 'egg-form-hen-picker', steps: [press('Compare'), press('Add egg'), press('Choose hen')] },
-  { name: 'egg-edit', steps: [...openEgg, press('Edit')] },
-  { name: 'egg-detail', steps: openEgg },
-  { name: 'egg-detail-added', steps: [...openEgg, press('Add to comparison'), scrollDown(2000)] },
-  { name: 'egg-not-found', failure: 'missing', steps: openEgg },
-  { name: 'egg-delete', steps: [...openEgg, press('Delete')] },
-  { name: 'history', steps: openHistory },
-  { name: 'history-dense', steps: [...openHistory, select('All')] },
-  { name: 'history-counts', steps: [...openHistory, select('1 year'), scrollToHeading('Colour')] },
+  {
+    name: 'egg-form-hen-picker',
+    steps: [pressButton('Compare'), pressButton('Add egg'), pressButton('Choose hen')],
+  },
+  { name: 'egg-edit', steps: [...OPEN_EGG, pressButton('Edit')] },
+  { name: 'egg-detail', steps: OPEN_EGG },
+  {
+    name: 'egg-detail-added',
+    steps: [...OPEN_EGG, pressButton('Add to comparison'), scrollDown(2000)],
+  },
+  { name: 'egg-not-found', failure: 'missing', steps: OPEN_EGG },
+  { name: 'egg-delete', steps: [...OPEN_EGG, pressButton('Delete')] },
+  { name: 'history', steps: OPEN_HISTORY },
+  { name: 'history-dense', steps: [...OPEN_HISTORY, selectOption('All')] },
+  {
+    name: 'history-counts',
+    steps: [...OPEN_HISTORY, selectOption('1 year'), scrollToHeading('Colour')],
+  },
   {
     name: 'history-calendar',
-    steps: [...openHistory, press('Previous month'), scrollToHeading('Calendar')],
+    steps: [...OPEN_HISTORY, pressButton('Previous month'), scrollToHeading('Calendar')],
   },
-  { name: 'history-egg-list', steps: [...openHistory, press('List eggs of the weight chart')] },
-  { name: 'compare-empty', steps: [press('Compare')] },
+  {
+    name: 'history-egg-list',
+    steps: [...OPEN_HISTORY, pressButton('List eggs of the weight chart')],
+  },
+  { name: 'compare-empty', steps: [pressButton('Compare')] },
   {
     name: 'compare-egg-picker',
-    steps: [press('Compare'), press(/^Choose eggs/), ...chooseEggs.slice(0, 3)],
+    steps: [pressButton('Compare'), pressButton(/^Choose eggs/), ...CHOOSE_EGGS.slice(0, 3)],
   },
   {
     name: 'compare-eggs',
-    steps: [press('Compare'), press(/^Choose eggs/), ...chooseEggs, press('Done')],
+    steps: [
+      pressButton('Compare'),
+      pressButton(/^Choose eggs/),
+      ...CHOOSE_EGGS,
+      pressButton('Done'),
+    ],
   },
-  { name: 'compare-limit', steps: [...chooseHens, search('Dot'), check(/^Dot/)] },
-  { name: 'compare-hens', steps: [...chooseHens, press('Done')] },
-  { name: 'compare-hens-scrolled', steps: [...chooseHens, press('Done'), scrollDown(2000)] },
+  { name: 'compare-limit', steps: [...CHOOSE_HENS, searchHens('Dot'), toggleCheckbox(/^Dot/)] },
+  { name: 'compare-hens', steps: [...CHOOSE_HENS, pressButton('Done')] },
+  { name: 'compare-hens-scrolled', steps: [...CHOOSE_HENS, pressButton('Done'), scrollDown(2000)] },
   {
     name: 'log-eggs',
     steps: [
-      ...openBatch,
-      toggle(/^Same as last egg/),
-      check(/^Dot/),
-      fill(/^Weight for Dot/, '61.5'),
+      ...OPEN_BATCH,
+      toggleSwitch(/^Same as last egg/),
+      toggleCheckbox(/^Dot/),
+      enterText(/^Weight for Dot/, '61.5'),
     ],
   },
   {
     name: 'log-eggs-invalid',
-    steps: [...openBatch, fill(/^Weight for Cocoa/, '660'), press('Save 1 egg')],
+    steps: [...OPEN_BATCH, enterText(/^Weight for Cocoa/, '660'), pressButton('Save 1 egg')],
   },
-  { name: 'log-eggs-details', steps: [...openBatch, press(/^Details for Cocoa/)] },
-  { name: 'settings', steps: [press('Settings')] },
-  { name: 'about', steps: [press('Settings'), press('About these records')] },
+  { name: 'log-eggs-details', steps: [...OPEN_BATCH, pressButton(/^Details for Cocoa/)] },
+  { name: 'settings', steps: [pressButton('Settings')] },
+  { name: 'about', steps: [pressButton('Settings'), pressButton('About these records')] },
   {
     name: 'export-progress',
     failure: 'stall',
-    steps: [press('Settings'), press(/^Export all records/)],
+    steps: [pressButton('Settings'), pressButton(/^Export all records/)],
   },
   {
     name: 'export-failed',
     failure: 'write',
-    steps: [press('Settings'), press(/^Export all records/)],
+    steps: [pressButton('Settings'), pressButton(/^Export all records/)],
   },
-  { name: 'import-merge', steps: openImport },
-  { name: 'import-replace', steps: [...openImport, select(/^Replace/)] },
-  { name: 'import-progress', failure: 'stall', steps: [...openImport, press('Merge')] },
-  { name: 'import-rejected', steps: [press('Settings'), importText('{"hens": [')] },
+  { name: 'import-merge', steps: OPEN_IMPORT },
+  { name: 'import-replace', steps: [...OPEN_IMPORT, selectOption(/^Replace/)] },
+  { name: 'import-progress', failure: 'stall', steps: [...OPEN_IMPORT, pressButton('Merge')] },
+  { name: 'import-rejected', steps: [pressButton('Settings'), importText('{"hens": [')] },
   {
     name: 'import-finished',
     steps: [
-      press('Settings'),
+      pressButton('Settings'),
       importText(
         serializeRecords({ settings: { weightUnit: 'g', dateFormat: 'dmy' }, hens: [], eggs: [] }),
       ),
-      press('Merge'),
+      pressButton('Merge'),
     ],
   },
-  { name: 'delete-all', steps: [press('Settings'), press('Delete all data')] },
+  { name: 'delete-all', steps: [pressButton('Settings'), pressButton('Delete all data')] },
 ];
 
 /** Longer than the sheet animation and the spinner delay. */

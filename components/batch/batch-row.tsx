@@ -121,6 +121,6 @@ const styles = StyleSheet.create({
   weightFrame: { minHeight: 48, marginVertical: 6 },
   weightInput: { textAlign: 'right', paddingLeft: 4 },
   details: { paddingLeft: 34, paddingBottom: 10 },
-  // Tucks the caption under the name. Taps on it still reach the checkbox.
+  // Overlaps the bottom padding of the name. pointerEvents passes taps on to the checkbox.
   uncheckedDetails: { paddingLeft: 72, marginTop: -NAME_PADDING, pointerEvents: 'none' },
 });

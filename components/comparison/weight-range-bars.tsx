@@ -24,7 +24,7 @@ export function WeightRangeBars({ rows }: WeightRangeBarsProps): ReactElement {
   const { amber } = colors;
   const isStacked = isLargeText || rows.some(({ hen }) => hen.name.length > MAX_INLINE_NAME_LENGTH);
   const bounds = rows.flatMap(({ weight }) => (weight ? [weight.minimum, weight.maximum] : []));
-  const scale = createLinearScale([Math.min(...bounds), Math.max(...bounds)], [0.04, 0.96]);
+  const scaleWeight = createLinearScale([Math.min(...bounds), Math.max(...bounds)], [0.04, 0.96]);
   return (
     <Column aria-hidden gap={4} style={[styles.bars, { maxWidth: useCardWidth() }]}>
       {rows.map(
@@ -35,15 +35,15 @@ export function WeightRangeBars({ rows }: WeightRangeBarsProps): ReactElement {
                 {hen.name}
               </Text>
               <Bar
-                start={scale(weight.minimum)}
-                end={scale(weight.maximum)}
+                start={scaleWeight(weight.minimum)}
+                end={scaleWeight(weight.maximum)}
                 color={amber + RANGE_FILL_ALPHA}
                 style={styles.bar}
               >
                 <View
                   style={[
                     styles.meanMarker,
-                    { left: toPercentage(scale(weight.mean)), backgroundColor: amber },
+                    { left: toPercentage(scaleWeight(weight.mean)), backgroundColor: amber },
                   ]}
                 />
               </Bar>

@@ -26,14 +26,14 @@ import { capitalizeText } from '@/lib/text/text-format';
 import { CHARACTERISTIC_ICONS } from './characteristic-icons';
 import { EggIllustration } from './egg-illustration';
 
-interface SoftEllipseProps {
+interface GradientEllipseProps {
   color: string;
   width: number;
   height: number;
   top: number;
 }
 
-function SoftEllipse({ color, width, height, top }: SoftEllipseProps): ReactElement {
+function GradientEllipse({ color, width, height, top }: GradientEllipseProps): ReactElement {
   const id = useId();
   return (
     <View aria-hidden style={[styles.ellipse, { top }]}>
@@ -56,14 +56,14 @@ interface EggDetailsProps {
   onOpenHen(): void;
 }
 
-function EggPortrait({ egg, henName, onOpenHen }: EggDetailsProps): ReactElement {
+function EggSummaryCard({ egg, henName, onOpenHen }: EggDetailsProps): ReactElement {
   const { weightUnit, dateFormat } = useDisplay();
   return (
-    <Card style={styles.portrait}>
+    <Card style={styles.summaryCard}>
       {egg.colour && (
         <>
-          <SoftEllipse color={SHELL_COLORS[egg.colour]} width={300} height={280} top={-36} />
-          <SoftEllipse color={SHELL_SHADOW_COLOR} width={110} height={18} top={176} />
+          <GradientEllipse color={SHELL_COLORS[egg.colour]} width={300} height={280} top={-36} />
+          <GradientEllipse color={SHELL_SHADOW_COLOR} width={110} height={18} top={176} />
         </>
       )}
       <View style={styles.illustration}>
@@ -117,13 +117,13 @@ function CharacteristicRow({ characteristic, value, note }: CharacteristicRowPro
 export function EggDetails(props: EggDetailsProps): ReactElement {
   const { egg } = props;
   const values = formatCharacteristics(egg, useDisplay().weightUnit);
-  // A recorded weight is the headline of the portrait.
+  // A recorded weight is shown in EggSummaryCard.
   const listedCharacteristics = CHARACTERISTICS.filter(
     (name) => name !== 'weight' || !values.weight,
   );
   return (
     <>
-      <EggPortrait {...props} />
+      <EggSummaryCard {...props} />
       <RowCard>
         {listedCharacteristics.map((name) => (
           <CharacteristicRow
@@ -145,7 +145,7 @@ export function EggDetails(props: EggDetailsProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  portrait: { alignItems: 'center', paddingTop: 18, paddingBottom: 0, overflow: 'hidden' },
+  summaryCard: { alignItems: 'center', paddingTop: 18, paddingBottom: 0, overflow: 'hidden' },
   ellipse: { position: 'absolute' },
   illustration: { marginBottom: 14 },
   henLink: {

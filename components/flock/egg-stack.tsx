@@ -12,10 +12,10 @@ export const EGG_STACK_SIZE = { width: 28, height: 88 };
 
 /** Relative path commands for an egg around the current point. `radius` is half its width. */
 function createEggCommands(radius: number): string {
-  const scale = (x: number, y: number): string => formatCoordinates(x * radius, y * radius);
+  const scaleOffset = (x: number, y: number): string => formatCoordinates(x * radius, y * radius);
   return (
-    `m${scale(-1, 0.25)}c${scale(0, -0.75)} ${scale(0.5, -1.55)} ${scale(1, -1.55)}` +
-    `s${scale(1, 0.8)} ${scale(1, 1.55)}a${scale(1, 1)} 0 0 1 ${scale(-2, 0)}Z`
+    `m${scaleOffset(-1, 0.25)}c${scaleOffset(0, -0.75)} ${scaleOffset(0.5, -1.55)} ${scaleOffset(1, -1.55)}` +
+    `s${scaleOffset(1, 0.8)} ${scaleOffset(1, 1.55)}a${scaleOffset(1, 1)} 0 0 1 ${scaleOffset(-2, 0)}Z`
   );
 }
 

@@ -32,7 +32,7 @@ export function ChartGestures(props: ChartGesturesProps): ReactElement {
   const updateReadout = (position: Position): void =>
     setReadoutPoint(findDraggedPoint(points, position));
 
-  const tap = Gesture.Tap()
+  const tapGesture = Gesture.Tap()
     .withTestId(`${testId}-tap`)
     .runOnJS(true)
     .maxDistance(10)
@@ -41,7 +41,7 @@ export function ChartGestures(props: ChartGesturesProps): ReactElement {
       if (isSuccessful && tappedPoints.length > 0)
         onSelectEggs(tappedPoints.map(({ egg }) => egg).reverse());
     });
-  const drag = Gesture.Pan()
+  const dragGesture = Gesture.Pan()
     .withTestId(`${testId}-drag`)
     .runOnJS(true)
     .activateAfterLongPress(DRAG_HOLD_MS)
@@ -50,7 +50,7 @@ export function ChartGestures(props: ChartGesturesProps): ReactElement {
     .onFinalize(() => setReadoutPoint(null));
 
   return (
-    <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
+    <GestureDetector gesture={Gesture.Race(dragGesture, tapGesture)} touchAction="pan-y">
       <View accessible role="img" aria-label={summary} collapsable={false} style={{ height }}>
         {props.children}
         {readoutPoint && (

@@ -4,6 +4,9 @@ import { pressControl } from '@/scripts/preview-actions';
 import { EMPTY_SCENES, openScene, SAMPLE_SCENES } from '@/scripts/scenes';
 import { launchApp, test } from './fixtures';
 
+// Contrast is undefined while a toast or a backdrop is fading.
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
 async function expectNoSeriousViolations(page, scene) {
   await openScene(page, scene);
   await page.evaluate(axe.source);

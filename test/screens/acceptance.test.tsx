@@ -6,7 +6,7 @@ import {
   expectScreen,
   expectText,
   openHen,
-  press,
+  pressButton,
   renderApp,
   selectOption,
   toggleCheckbox,
@@ -18,27 +18,27 @@ afterEach(() => onlineManager.setOnline(true));
 test('1: the disclaimer appears once, then Flock is empty', async () => {
   const app = await renderApp({ isFirstLaunch: true });
   expectText(/^Records are not health diagnoses/);
-  await press('Get started');
+  await pressButton('Get started');
   expectText('No hens yet');
-  await app.restart();
+  await app.restartApp();
   expectText('No hens yet');
 });
 
 test('2: a new hen is listed with 0 eggs', async () => {
   await renderApp();
-  await press('Add hen');
+  await pressButton('Add hen');
   await enterText('Name', 'Pepper');
   await enterText('Breed', 'Sussex');
-  await press('Save');
+  await pressButton('Save');
   expectScreen('Flock');
   expectText('Pepper', 'Sussex · 0 eggs', 'Active');
 });
 
 test('3: a blank name shows an inline error and saves nothing', async () => {
   const app = await renderApp();
-  await press('Add hen');
+  await pressButton('Add hen');
   await enterText('Name', '   ');
-  await press('Save');
+  await pressButton('Save');
   expect(screen.getByRole('alert')).toHaveTextContent('Enter a name');
   expect((await app.readRecords()).hens).toEqual([]);
 });
@@ -46,36 +46,36 @@ test('3: a blank name shows an inline error and saves nothing', async () => {
 test('4: an egg without thickness is "not measured" and counts in the mean weight', async () => {
   await renderApp({ hens: [PEPPER] });
   await openHen('Pepper');
-  await press('Add egg');
+  await pressButton('Add egg');
   await selectOption('Brown');
   await enterText('Weight', '58.4');
   await selectOption('Smooth');
   await toggleCheckbox('None');
-  await press('Save');
+  await pressButton('Save');
   expectText('1', '1 of 1 weighed');
   expect(screen.getAllByText('58.4 g')).toHaveLength(2);
-  await press(/^Today/);
+  await pressButton(/^Today/);
   expectScreen('Egg');
   expectText('Brown', 'Smooth', 'None', 'not measured');
 });
 
 test('5: a thickness of 1.5 shows the range and blocks the save', async () => {
   const app = await renderApp({ hens: [PEPPER] });
-  await press('Add egg for Pepper');
+  await pressButton('Add egg for Pepper');
   await enterText('Thickness, measured by you', '1.5');
-  await press('Save');
+  await pressButton('Save');
   expect(screen.getByRole('alert')).toHaveTextContent('0.10–1.00 mm');
   expect((await app.readRecords()).eggs).toEqual([]);
 });
 
 test('6: 2.00 oz is stored as 56.7 g and displayed as 2.00 oz', async () => {
   const app = await renderApp({ hens: [PEPPER] });
-  await press('Settings');
+  await pressButton('Settings');
   await selectOption('Ounces (oz)');
-  await press('Back');
-  await press('Add egg for Pepper');
+  await pressButton('Back');
+  await pressButton('Add egg for Pepper');
   await enterText('Weight', '2.00');
-  await press('Save');
+  await pressButton('Save');
   expect((await app.readRecords()).eggs).toMatchObject([{ weightG: 56.7 }]);
   expectText('2.00 oz');
 });
@@ -90,7 +90,7 @@ test('7: the mean thickness covers measured eggs only', async () => {
 test('8: History of one egg has too few records to chart', async () => {
   await renderApp({ hens: [PEPPER], eggs: createDailyEggs(1) });
   await openHen('Pepper');
-  await press('History');
+  await pressButton('History');
   expect(screen.getAllByText('Not enough records to chart.')).toHaveLength(2);
 });
 
@@ -100,14 +100,14 @@ test('9: two eggs compare in two columns with the differing fields labelled', as
     createEggFixture({ henId: JUNIPER.id, weightG: 54.1 }),
   ];
   await renderApp({ hens: [PEPPER, JUNIPER], eggs });
-  await press('Compare');
-  await press(/^Choose eggs/);
+  await pressButton('Compare');
+  await pressButton(/^Choose eggs/);
   for (const name of [/^Pepper/, /^Juniper/]) {
-    await press(name);
+    await pressButton(name);
     await toggleCheckbox(/^Today/);
-    await press('Back');
+    await pressButton('Back');
   }
-  await press('Done');
+  await pressButton('Done');
   expect(screen.getAllByRole('button', { name: /^Remove/ })).toHaveLength(2);
   expect(screen.getByLabelText('Weight, differs. Pepper: 58.4 g. Juniper: 54.1 g.')).toBeVisible();
   expect(screen.getAllByText('≠ Differs')).toHaveLength(1);
@@ -120,9 +120,9 @@ describe('10: deleting a hen with 5 eggs', () => {
   };
 
   async function deleteOpenHen() {
-    await press('Delete');
+    await pressButton('Delete');
     expectText(/^Her 5 eggs will be deleted too/);
-    await press('Delete');
+    await pressButton('Delete');
   }
 
   test('removes her and her eggs, and updates the statistics', async () => {
@@ -140,17 +140,17 @@ describe('10: deleting a hen with 5 eggs', () => {
 
   test('removes her and her eggs from the comparison draft', async () => {
     await renderApp(records);
-    await press('Compare');
+    await pressButton('Compare');
     await selectOption('Hens');
-    await press(/^Choose hens/);
+    await pressButton(/^Choose hens/);
     await toggleCheckbox(/^Pepper/);
-    await press('Done');
-    await press('5 eggs');
-    await press(/^Today/);
-    await press('Add to comparison');
-    await press('Back');
+    await pressButton('Done');
+    await pressButton('5 eggs');
+    await pressButton(/^Today/);
+    await pressButton('Add to comparison');
+    await pressButton('Back');
     await deleteOpenHen();
-    await press('Compare');
+    await pressButton('Compare');
     expectText('Choose eggs (0 of 4)');
     await selectOption('Hens');
     expectText('Choose hens (0 of 4)');
@@ -164,15 +164,15 @@ test('11: export, delete all and import with Replace restores the same records',
   ];
   const app = await renderApp({ hens: [PEPPER, JUNIPER], eggs });
   const expectedRecords = await app.readRecords();
-  await press('Settings');
-  await press('Export all records');
-  await press('Delete all data');
+  await pressButton('Settings');
+  await pressButton('Export all records');
+  await pressButton('Delete all data');
   await enterText('Type DELETE to confirm', 'DELETE');
-  await press('Delete');
+  await pressButton('Delete');
   expectText('No hens yet');
   await app.importText(app.sharedFiles[0]!.text);
   await selectOption(/^Replace my records/);
-  await press('Replace');
+  await pressButton('Replace');
   expectText('Added 2 hens and 4 eggs.');
   expect(await app.readRecords()).toEqual(expectedRecords);
 });
@@ -180,13 +180,13 @@ test('11: export, delete all and import with Replace restores the same records',
 test('12: an egg is added and edited while offline', async () => {
   onlineManager.setOnline(false);
   const app = await renderApp({ hens: [PEPPER] });
-  await press('Add egg for Pepper');
+  await pressButton('Add egg for Pepper');
   await enterText('Weight', '58');
-  await press('Save');
-  await press(/^Today/);
-  await press('Edit');
+  await pressButton('Save');
+  await pressButton(/^Today/);
+  await pressButton('Edit');
   await enterText('Weight', '59');
-  await press('Save');
+  await pressButton('Save');
   expect((await app.readRecords()).eggs).toMatchObject([{ weightG: 59 }]);
   expectNoText(/network|offline|connection/i);
 });

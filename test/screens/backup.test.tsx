@@ -5,8 +5,8 @@ import {
   expectScreen,
   expectText,
   getControl,
-  press,
-  pressTwice,
+  pressButton,
+  pressButtonTwice,
   renderApp,
   selectOption,
 } from '../support/app-driver';
@@ -20,7 +20,7 @@ async function openSettings(options = {}) {
     eggs: createDailyEggs(2),
     ...options,
   });
-  await press('Settings');
+  await pressButton('Settings');
   return app;
 }
 
@@ -37,7 +37,7 @@ describe('export', () => {
     '"%s" shares %s, and only a backup counts as the last export',
     async (label, name, expectedText) => {
       const app = await openSettings();
-      await press(label);
+      await pressButton(label);
       expect(app.sharedFiles).toMatchObject([{ name }]);
       expectText(expectedText);
     },
@@ -45,29 +45,29 @@ describe('export', () => {
 
   test('cannot be started twice', async () => {
     const app = await openSettings();
-    await pressTwice('Export all records');
+    await pressButtonTwice('Export all records');
     expect(app.sharedFiles).toHaveLength(1);
   });
 
   test('shows progress while it runs', async () => {
     const app = await openSettings();
     jest.spyOn(app.repository, 'readSnapshot').mockReturnValue(new Promise(() => undefined));
-    await press('Export all records');
+    await pressButton('Export all records');
     expect(screen.getByRole('progressbar', { name: 'Creating the file' })).toBeVisible();
   });
 
   test('keeps Settings open while it runs', async () => {
     const app = await openSettings();
     jest.spyOn(app.repository, 'readSnapshot').mockReturnValue(new Promise(() => undefined));
-    await press('Export all records');
-    await press('Back');
+    await pressButton('Export all records');
+    await pressButton('Back');
     expectScreen('Settings');
   });
 
   test('that fails says so and shares nothing', async () => {
     const app = await openSettings();
     app.failStatements(/FROM eggs/);
-    await press('Export all records');
+    await pressButton('Export all records');
     expectText(/^Could not export/, /No export created yet/);
     expect(app.sharedFiles).toEqual([]);
   });
@@ -80,7 +80,7 @@ describe('export', () => {
       openShareSheet: jest.fn(),
     };
     jest.spyOn(app.services.fileSharing, 'createExportFile').mockReturnValue(oversizedFile);
-    await press('Export all records');
+    await pressButton('Export all records');
     expectText(/^This file is larger than 100 MB/);
   });
 });
@@ -99,9 +99,9 @@ describe('import', () => {
   test('with Merge states the result and updates the counts', async () => {
     const app = await openSettings();
     await app.importText(fixtureText);
-    await press('Merge');
+    await pressButton('Merge');
     expectText('Added 4 hens and 11 eggs.');
-    await press('Done');
+    await pressButton('Done');
     expectText('Your records · 5 hens, 13 eggs');
   });
 
@@ -109,7 +109,7 @@ describe('import', () => {
     const app = await openSettings();
     const importSpy = jest.spyOn(app.repository, 'importRecords');
     await app.importText(fixtureText);
-    await pressTwice('Merge');
+    await pressButtonTwice('Merge');
     expect(importSpy).toHaveBeenCalledTimes(1);
   });
 
@@ -117,7 +117,7 @@ describe('import', () => {
     const app = await openSettings();
     await app.importText(fixtureText);
     await selectOption(/^Replace/);
-    await press('Replace');
+    await pressButton('Replace');
     expect([...app.photoFileNames]).toEqual([]);
   });
 
@@ -125,7 +125,7 @@ describe('import', () => {
     const app = await openSettings();
     await app.importText(fixtureText);
     await selectOption(/^Replace/);
-    await press('Export first');
+    await pressButton('Export first');
     expect(JSON.parse(app.sharedFiles[0].text).eggs).toHaveLength(2);
   });
 
@@ -135,7 +135,7 @@ describe('import', () => {
     await app.importText(fixtureText);
     await selectOption(/^Replace/);
     app.failStatements(/INSERT INTO eggs/);
-    await press('Replace');
+    await pressButton('Replace');
     expectText('Could not save, please try again');
     expect([await app.readRecords(), [...app.photoFileNames]]).toEqual([
       expectedRecords,
@@ -155,13 +155,13 @@ describe('import', () => {
     const { services } = await openSettings();
     const deleteCachedCopy = jest.fn();
     services.filePicker.pickFile.mockResolvedValue({ byteCount: 2e9, deleteCachedCopy });
-    await press('Import records');
+    await pressButton('Import records');
     expect(deleteCachedCopy).toHaveBeenCalledTimes(1);
   });
 
   test('shows no error when the picker is cancelled', async () => {
     await openSettings();
-    await press('Import records');
+    await pressButton('Import records');
     expectNoText('This file could not be read');
     expectScreen('Settings');
   });
@@ -169,7 +169,7 @@ describe('import', () => {
 
 describe('Delete all data', () => {
   async function typeConfirmation(text) {
-    await press('Delete all data');
+    await pressButton('Delete all data');
     await enterText('Type DELETE to confirm', text);
   }
 
@@ -182,9 +182,9 @@ describe('Delete all data', () => {
   test('accepts any case, and removes records, photos, cached exports and settings', async () => {
     const app = await openSettings({ settings: { weightUnit: 'oz' } });
     await typeConfirmation('delete ');
-    await press('Export first');
+    await pressButton('Export first');
     expect(app.cachedFiles.size).toBe(1);
-    await press('Delete');
+    await pressButton('Delete');
     expect(await app.readRecords()).toEqual({
       settings: { weightUnit: 'g', dateFormat: 'dmy' },
       hens: [],
@@ -195,13 +195,13 @@ describe('Delete all data', () => {
 
   test('resets the comparison draft', async () => {
     await renderApp({ hens: [PEPPER] });
-    await press('Compare');
+    await pressButton('Compare');
     await selectOption('Hens');
-    await press('Back');
-    await press('Settings');
+    await pressButton('Back');
+    await pressButton('Settings');
     await typeConfirmation('DELETE');
-    await press('Delete');
-    await press('Compare');
+    await pressButton('Delete');
+    await pressButton('Compare');
     expect(getControl('Eggs', 'radio')).toBeChecked();
   });
 
@@ -209,7 +209,7 @@ describe('Delete all data', () => {
     const app = await openSettings();
     await typeConfirmation('DELETE');
     app.failStatements(/DELETE FROM settings/);
-    await press('Delete');
+    await pressButton('Delete');
     expectText('Could not save, please try again');
     expect([...app.photoFileNames]).toEqual(['pepper.jpg']);
   });

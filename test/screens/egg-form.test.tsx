@@ -10,8 +10,8 @@ import {
   getControl,
   openHen,
   pickDateTime,
-  press,
-  pressTwice,
+  pressButton,
+  pressButtonTwice,
   renderApp,
   selectOption,
   toggleCheckbox,
@@ -30,15 +30,15 @@ const lastEgg = createEggFixture({
 
 async function openNewEggForm(options = {}) {
   const app = await renderApp({ hens: [PEPPER, JUNIPER], ...options });
-  await press('Add egg for Pepper');
+  await pressButton('Add egg for Pepper');
   return app;
 }
 
 async function openEditForm(options = {}) {
   const app = await renderApp({ hens: [PEPPER, JUNIPER], eggs: [lastEgg], ...options });
   await openHen('Pepper');
-  await press(/^Yesterday/);
-  await press('Edit');
+  await pressButton(/^Yesterday/);
+  await pressButton('Edit');
   return app;
 }
 
@@ -54,7 +54,7 @@ test('every field is stored', async () => {
   await pickDateTime('Time', '07:40');
   await enterText('Weight', '58,4');
   await selectOption('Light brown');
-  await press('Add note');
+  await pressButton('Add note');
   await enterText('Colour note', 'Pinkish');
   await selectOption('Pointed');
   await selectOption('Chalky');
@@ -62,7 +62,7 @@ test('every field is stored', async () => {
   await enterText('Defect note', 'Hairline');
   await enterText('Thickness, measured by you', '.35');
   await enterText('Notes', 'Under the hedge');
-  await press('Save');
+  await pressButton('Save');
   expect((await app.readRecords()).eggs).toMatchObject([
     {
       henId: PEPPER.id,
@@ -110,7 +110,7 @@ test('the defect note appears once a defect is chosen', async () => {
 
 test('the no-characteristic error clears when one is chosen', async () => {
   await openNewEggForm();
-  await press('Save');
+  await pressButton('Save');
   expectText(/^Record at least one of/);
   await selectOption('Round');
   expectNoText(/^Record at least one of/);
@@ -122,14 +122,14 @@ test('an invalid Save scrolls to the error', async () => {
     .mocked(View.prototype.measureLayout)
     .mockImplementationOnce((_, onSuccess) => onSuccess(0, 700));
   await enterText('Thickness, measured by you', '9');
-  await press('Save');
+  await pressButton('Save');
   expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 684 });
 });
 
 test('"Same as last egg" copies only colour, shape and texture', async () => {
   const app = await openNewEggForm({ eggs: [lastEgg] });
-  await press('Same as last egg');
-  await press('Save');
+  await pressButton('Same as last egg');
+  await pressButton('Save');
   expect((await app.readRecords()).eggs[1]).toMatchObject({
     colour: 'brown',
     shape: 'round',
@@ -144,7 +144,7 @@ test('"Same as last egg" copies only colour, shape and texture', async () => {
 test('a double tap on Save creates one egg and goes to Hen detail', async () => {
   const app = await openNewEggForm();
   await enterText('Weight', '58');
-  await pressTwice('Save');
+  await pressButtonTwice('Save');
   expect((await app.readRecords()).eggs).toHaveLength(1);
   expectScreen('Pepper');
 });
@@ -153,10 +153,10 @@ test('a failed write keeps the form, and a retry saves it', async () => {
   const app = await openNewEggForm();
   await enterText('Weight', '58');
   app.failStatements(WRITE_STATEMENT);
-  await press('Save');
+  await pressButton('Save');
   expectText('Could not save, please try again');
   app.stopFailing();
-  await press('Save');
+  await pressButton('Save');
   expect((await app.readRecords()).eggs).toMatchObject([{ weightG: 58 }]);
 });
 
@@ -164,7 +164,7 @@ test("a save rereads only its hen and the week's counts", async () => {
   const app = await openNewEggForm();
   await enterText('Weight', '58');
   app.statements.length = 0;
-  await press('Save');
+  await pressButton('Save');
   const reads = app.statements.filter(({ sql }) => sql.includes('FROM eggs'));
   expect(reads.map(({ parameters }) => parameters)).toEqual([
     [`["${PEPPER.id}"]`],
@@ -191,7 +191,7 @@ test("the platform's back gesture asks before discarding", async () => {
 test('editing only the notes in ounce mode keeps the stored grams', async () => {
   const app = await openEditForm({ settings: { weightUnit: 'oz' } });
   await enterText('Notes', 'New');
-  await press('Save');
+  await pressButton('Save');
   expect((await app.readRecords()).eggs).toEqual([
     { ...lastEgg, notes: 'New', updatedAt: expect.stringMatching(/^2027/) },
   ]);
@@ -199,17 +199,17 @@ test('editing only the notes in ounce mode keeps the stored grams', async () => 
 
 test('changing the hen moves the egg and updates both hens', async () => {
   await openEditForm();
-  await press('Change hen');
+  await pressButton('Change hen');
   await selectOption(/^Juniper/);
-  await press('Save');
+  await pressButton('Save');
   expectScreen('Juniper');
-  await press('Back');
+  await pressButton('Back');
   expectText('Sussex · 0 eggs', '1 egg');
 });
 
 test('choosing a retired hen in the picker asks first', async () => {
   await openEditForm({ hens: [PEPPER, { ...JUNIPER, status: 'retired' }] });
-  await press('Change hen');
+  await pressButton('Change hen');
   await selectOption(/^Juniper/);
   expectText('Juniper is retired');
 });

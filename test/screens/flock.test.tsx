@@ -7,7 +7,7 @@ import {
   expectText,
   getControl,
   listTexts,
-  press,
+  pressButton,
   renderApp,
   selectOption,
   toggleCheckbox,
@@ -41,16 +41,16 @@ test('a retired hen is hidden until the toggle is on', async () => {
 test('a flock of retired hens says so and offers the toggle', async () => {
   await renderApp({ hens: [retiredPepper] });
   expectText('All your hens are retired');
-  await press('Show retired hens');
+  await pressButton('Show retired hens');
   expectText('Pepper');
 });
 
 test('adding an egg for a retired hen asks first', async () => {
   await renderApp({ hens: [retiredPepper] });
   await toggleCheckbox('Show retired');
-  await press('Add egg for Pepper');
+  await pressButton('Add egg for Pepper');
   expectText('Pepper is retired');
-  await press('Add egg');
+  await pressButton('Add egg');
   expectScreen('New egg');
 });
 
@@ -76,8 +76,8 @@ describe('search', () => {
 
   test('is also in the hen picker', async () => {
     await renderApp({ hens });
-    await press('Compare');
-    await press(/^Choose eggs/);
+    await pressButton('Compare');
+    await pressButton(/^Choose eggs/);
     await enterText('Search hens', 'chloe');
     expect(listTexts(/^(Hen \d|Chloé)$/)).toEqual(['Chloé']);
   });
@@ -108,8 +108,8 @@ describe('summary card', () => {
       hens: [PEPPER, JUNIPER],
       eggs: [createEggFixture(), createEggFixture({ henId: JUNIPER.id, colour: 'blue' })],
     });
-    await press('Monday 11 January, 2 eggs');
-    await press('Blue');
+    await pressButton('Monday 11 January, 2 eggs');
+    await pressButton('Blue');
     expectScreen('Egg');
     expectText('Blue');
   });

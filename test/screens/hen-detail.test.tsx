@@ -6,7 +6,7 @@ import {
   expectText,
   listTexts,
   openHen,
-  press,
+  pressButton,
   renderApp,
   toggleCheckbox,
 } from '../support/app-driver';
@@ -52,26 +52,26 @@ test('a list of 5,000 eggs mounts fewer than 60 rows', async () => {
 
 test('the filter lists the matches with their count', async () => {
   await openPepper();
-  await press('Filter');
+  await pressButton('Filter');
   await toggleCheckbox('Thickness measured');
-  await press('Show 2 eggs');
+  await pressButton('Show 2 eggs');
   expectText('2 of 6 eggs', '12/12/2026');
   expectNoText(/^Yesterday/);
 });
 
 test('a filter without matches says so and can be cleared', async () => {
   await openPepper();
-  await press('Filter');
+  await pressButton('Filter');
   await toggleCheckbox('Blue');
-  await press('Show 0 eggs');
+  await pressButton('Show 0 eggs');
   expectText('No eggs match');
-  await press('Clear filter');
+  await pressButton('Clear filter');
   expectText('Yesterday, 16:30');
 });
 
 test('Egg detail shows every characteristic and note', async () => {
   await openPepper();
-  await press(/^Yesterday, 16:30/);
+  await pressButton(/^Yesterday, 16:30/);
   expectText(
     '58.5 g',
     'Light brown',
@@ -85,17 +85,17 @@ test('Egg detail shows every characteristic and note', async () => {
 
 test('deleting an egg returns to Hen detail with updated statistics', async () => {
   await openPepper();
-  await press(/^Yesterday, 16:30/);
-  await press('Delete');
-  await press('Delete');
+  await pressButton(/^Yesterday, 16:30/);
+  await pressButton('Delete');
+  await pressButton('Delete');
   expectScreen('Pepper');
   expectText('2 of 5 measured');
 });
 
 test('cancelling the delete keeps the hen', async () => {
   const app = await openPepper();
-  await press('Delete');
-  await press('Cancel');
+  await pressButton('Delete');
+  await pressButton('Cancel');
   expect((await app.readRecords()).hens).toHaveLength(4);
 });
 
@@ -110,16 +110,16 @@ describe('a hen with a photo', () => {
 
   test('loses the file when she is deleted', async () => {
     const app = await openPepper(records);
-    await press('Delete');
-    await press('Delete');
+    await pressButton('Delete');
+    await pressButton('Delete');
     expect([...app.photoFileNames]).toEqual([]);
   });
 
   test('keeps the file when the delete fails', async () => {
     const app = await openPepper(records);
     app.failStatements(WRITE_STATEMENT);
-    await press('Delete');
-    await press('Delete');
+    await pressButton('Delete');
+    await pressButton('Delete');
     expectText('Could not save, please try again');
     expect([...app.photoFileNames]).toEqual(['pepper.jpg']);
   });

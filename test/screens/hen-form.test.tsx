@@ -7,8 +7,8 @@ import {
   expectText,
   openHen,
   pickDateTime,
-  press,
-  pressTwice,
+  pressButton,
+  pressButtonTwice,
   renderApp,
   selectOption,
   toggleCheckbox,
@@ -17,7 +17,7 @@ import { createEggFixture, createHenFixture, PEPPER } from '../support/records';
 
 async function openNewHenForm(options?) {
   const app = await renderApp(options);
-  await press('Add hen');
+  await pressButton('Add hen');
   await enterText('Name', 'Fern');
   return app;
 }
@@ -25,7 +25,7 @@ async function openNewHenForm(options?) {
 async function openPepperForm(options) {
   const app = await renderApp(options);
   await openHen('Pepper');
-  await press('Edit');
+  await pressButton('Edit');
   return app;
 }
 
@@ -35,7 +35,7 @@ test('every field is stored, with the name trimmed', async () => {
   await pickDateTime('Hatch date', '2026-04-01');
   await selectOption('Retired');
   await enterText('Notes', 'Blue ring');
-  await press('Save');
+  await pressButton('Save');
   expect((await app.readRecords()).hens).toMatchObject([
     { name: 'Fern', breed: null, hatchDate: '2026-04-01', status: 'retired', notes: 'Blue ring' },
   ]);
@@ -44,7 +44,7 @@ test('every field is stored, with the name trimmed', async () => {
 test('a rename shows on Hen detail', async () => {
   await openPepperForm({ hens: [PEPPER] });
   await enterText('Name', 'Salt');
-  await press('Save');
+  await pressButton('Save');
   expectScreen('Salt');
 });
 
@@ -52,7 +52,7 @@ test('a duplicate name warns and still saves', async () => {
   const app = await openNewHenForm({ hens: [PEPPER] });
   await enterText('Name', 'pepper');
   expectText('You already have an active hen called Pepper.');
-  await press('Save');
+  await pressButton('Save');
   expect((await app.readRecords()).hens).toHaveLength(2);
 });
 
@@ -60,7 +60,7 @@ test('the duplicate warning appears when a retired hen becomes active', async ()
   await renderApp({ hens: [PEPPER, createHenFixture({ name: 'PEPPER', status: 'retired' })] });
   await toggleCheckbox('Show retired');
   await openHen('PEPPER');
-  await press('Edit');
+  await pressButton('Edit');
   expectNoText(/already have/);
   await selectOption('Active');
   expectText(/already have/);
@@ -69,13 +69,13 @@ test('the duplicate warning appears when a retired hen becomes active', async ()
 test('a hatch date after the first egg names that date', async () => {
   await openPepperForm({ hens: [PEPPER], eggs: [createEggFixture({ laidDate: '2026-10-13' })] });
   await pickDateTime('Hatch date', '2026-11-01');
-  await press('Save');
+  await pressButton('Save');
   expect(screen.getByRole('alert')).toHaveTextContent(/first egg was laid on 13\/10\/2026/);
 });
 
 test('a breed suggestion fills the field', async () => {
   await openNewHenForm({ hens: [PEPPER] });
-  await press('Sussex');
+  await pressButton('Sussex');
   expect(screen.getByLabelText('Breed')).toHaveDisplayValue('Sussex');
 });
 
@@ -88,14 +88,14 @@ test('a counter appears near the limit', async () => {
 
 test('a double tap on Save creates one hen', async () => {
   const app = await openNewHenForm();
-  await pressTwice('Save');
+  await pressButtonTwice('Save');
   expect((await app.readRecords()).hens).toHaveLength(1);
 });
 
 test('a failed write shows the message and keeps the form', async () => {
   const app = await openNewHenForm();
   app.failStatements(WRITE_STATEMENT);
-  await press('Save');
+  await pressButton('Save');
   expectText('Could not save, please try again');
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Fern');
 });
@@ -103,22 +103,22 @@ test('a failed write shows the message and keeps the form', async () => {
 describe('Cancel', () => {
   test('leaves an unedited form at once', async () => {
     await openPepperForm({ hens: [PEPPER] });
-    await press('Cancel');
+    await pressButton('Cancel');
     expectScreen('Pepper');
   });
 
   test('asks first, and "Keep editing" keeps the text', async () => {
     await openNewHenForm();
-    await press('Cancel');
+    await pressButton('Cancel');
     expectText('Discard changes?');
-    await press('Keep editing');
+    await pressButton('Keep editing');
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Fern');
   });
 
   test('then "Discard" leaves without saving', async () => {
     await openNewHenForm();
-    await press('Cancel');
-    await press('Discard');
+    await pressButton('Cancel');
+    await pressButton('Discard');
     expectText('No hens yet');
   });
 });
@@ -134,24 +134,24 @@ describe('photo', () => {
   test('denial shows the message, and the hen saves without a photo', async () => {
     const app = await openNewHenForm();
     app.services.photoPicker.pickPhoto.mockResolvedValue({ status: 'denied' });
-    await press('Choose photo');
+    await pressButton('Choose photo');
     expectText('Photo access is off; you can enable it in Settings');
-    await press('Save');
+    await pressButton('Save');
     expect((await app.readRecords()).hens).toMatchObject([{ photoUri: null }]);
   });
 
   test("denial offers the phone's settings", async () => {
     const { services } = await openNewHenForm();
     services.photoPicker.pickPhoto.mockResolvedValue({ status: 'denied' });
-    await press('Choose photo');
-    await press('Open phone settings');
+    await pressButton('Choose photo');
+    await pressButton('Open phone settings');
     expect(services.photoPicker.openPermissionSettings).toHaveBeenCalledTimes(1);
   });
 
   test('replacement leaves only the new file', async () => {
     const app = await openPepperForm(photographedFlock);
-    await press('Change photo');
-    await press('Save');
+    await pressButton('Change photo');
+    await pressButton('Save');
     const { photoUri } = (await app.readRecords()).hens[0];
     expect(photoUri).not.toBe('old.jpg');
     expect([...app.photoFileNames]).toEqual([photoUri]);
@@ -159,18 +159,18 @@ describe('photo', () => {
 
   test('removal leaves no file', async () => {
     const app = await openPepperForm(photographedFlock);
-    await press('Remove photo');
-    await press('Save');
+    await pressButton('Remove photo');
+    await pressButton('Save');
     expect([...app.photoFileNames]).toEqual([]);
   });
 
   test('replacement that fails to save and is discarded leaves only the old file', async () => {
     const app = await openPepperForm(photographedFlock);
-    await press('Change photo');
+    await pressButton('Change photo');
     app.failStatements(WRITE_STATEMENT);
-    await press('Save');
-    await press('Cancel');
-    await press('Discard');
+    await pressButton('Save');
+    await pressButton('Cancel');
+    await pressButton('Discard');
     expect([...app.photoFileNames]).toEqual(['old.jpg']);
   });
 });

@@ -9,7 +9,7 @@ import {
   getControl,
   listTexts,
   openHen,
-  press,
+  pressButton,
   renderApp,
   selectOption,
 } from '../support/app-driver';
@@ -18,7 +18,7 @@ import { createDailyEggs, createEggFixture, FIXTURE_RECORDS, PEPPER } from '../s
 async function openHistory(records = FIXTURE_RECORDS) {
   await renderApp({ hens: [PEPPER], ...records });
   await openHen('Pepper');
-  await press('History');
+  await pressButton('History');
 }
 
 const getWeightChart = () => screen.getByLabelText(/^Weight chart/);
@@ -96,8 +96,8 @@ test('a drag shows the date and value until it ends', async () => {
 test('"List eggs" reaches the eggs of a chart without a gesture', async () => {
   await openHistory();
   await selectOption('All');
-  await press('List eggs of the thickness chart');
-  await press(/^12\/12\/2026/);
+  await pressButton('List eggs of the thickness chart');
+  await pressButton(/^12\/12\/2026/);
   expectText('0.36 mm');
 });
 
@@ -122,14 +122,14 @@ test.each([
 describe('calendar', () => {
   test('opens the only egg of a day', async () => {
     await openHistory();
-    await press('Previous month');
-    await press('12 December, 1 egg');
+    await pressButton('Previous month');
+    await pressButton('12 December, 1 egg');
     expectText('56.9 g');
   });
 
   test('opens a choice for a day with several eggs', async () => {
     await openHistory();
-    await press('10 January, 2 eggs');
+    await pressButton('10 January, 2 eggs');
     expectText('Choose an egg', 'Yesterday, 16:30', 'Yesterday, 06:15');
   });
 

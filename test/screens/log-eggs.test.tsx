@@ -9,8 +9,8 @@ import {
   flushUpdates,
   getControl,
   pickDateTime,
-  press,
-  pressTwice,
+  pressButton,
+  pressButtonTwice,
   renderApp,
   selectOption,
   toggleCheckbox,
@@ -37,7 +37,7 @@ const lastEgg = createEggFixture({
 
 async function openLogEggs(records = {}) {
   const app = await renderApp({ hens: [PEPPER, JUNIPER], eggs: [lastEgg], ...records });
-  await press('Log eggs');
+  await pressButton('Log eggs');
   return { ...app, listTodaysEggs: () => app.repository.listEggsByDate(TODAY) };
 }
 
@@ -53,11 +53,11 @@ test('eight fully described eggs take 12 taps besides the digits', async () => {
   );
   const app = await renderApp({ hens, eggs });
   const pressSpy = jest.spyOn(fireEvent, 'press');
-  await press('Log eggs');
+  await pressButton('Log eggs');
   await toggleSwitch('Same as last egg');
   await toggleSwitch('No defects');
   for (const [index, hen] of hens.slice(0, 8).entries()) await logWeight(hen.name, `6${index}.5`);
-  await press('Save 8 eggs');
+  await pressButton('Save 8 eggs');
 
   expect(pressSpy).toHaveBeenCalledTimes(12);
   expect((await app.readRecords()).eggs.slice(12)).toMatchObject(
@@ -92,8 +92,8 @@ test('both switches start off, and only "Same as last egg" is remembered', async
   expect(screen.queryAllByRole('switch', { checked: true })).toEqual([]);
   await toggleSwitch('Same as last egg');
   await toggleSwitch('No defects');
-  await app.restart();
-  await press('Log eggs');
+  await app.restartApp();
+  await pressButton('Log eggs');
   expect(screen.getAllByRole('switch', { checked: true })).toEqual([
     getControl('Same as last egg', 'switch'),
   ]);
@@ -111,7 +111,7 @@ test('weight, thickness, defects and notes are never copied', async () => {
   const app = await openLogEggs();
   await toggleSwitch('Same as last egg');
   await toggleCheckbox('Pepper');
-  await press('Save 1 egg');
+  await pressButton('Save 1 egg');
   expect(await app.listTodaysEggs()).toMatchObject([
     { ...APPEARANCE, weightG: null, thicknessMm: null, defects: [], defectsNone: false, notes: '' },
   ]);
@@ -120,21 +120,21 @@ test('weight, thickness, defects and notes are never copied', async () => {
 test('"No defects" leaves a chosen defect alone', async () => {
   const app = await openLogEggs();
   await toggleSwitch('No defects');
-  await press('Details for Pepper');
+  await pressButton('Details for Pepper');
   await toggleCheckbox('Stains');
-  await press('Done');
-  await press('Save 1 egg');
+  await pressButton('Done');
+  await pressButton('Save 1 egg');
   expect(await app.listTodaysEggs()).toMatchObject([{ defects: ['stains'], defectsNone: false }]);
 });
 
 test('a value chosen in the details stays when the copied ones are switched off', async () => {
   const app = await openLogEggs();
   await toggleSwitch('Same as last egg');
-  await press('Details for Pepper');
+  await pressButton('Details for Pepper');
   await selectOption('Green');
-  await press('Close');
+  await pressButton('Close');
   await toggleSwitch('Same as last egg');
-  await press('Save 1 egg');
+  await pressButton('Save 1 egg');
   expect(await app.listTodaysEggs()).toMatchObject([
     { colour: 'green', shape: null, texture: null },
   ]);
@@ -142,16 +142,16 @@ test('a value chosen in the details stays when the copied ones are switched off'
 
 test("the details apply the Egg form's rules", async () => {
   await openLogEggs();
-  await press('Details for Pepper');
+  await pressButton('Details for Pepper');
   await enterText('Thickness, measured by you', '1.5');
-  await press('Done');
+  await pressButton('Done');
   expect(screen.getByRole('alert')).toHaveTextContent('0.10–1.00 mm');
 });
 
 test('closing untouched details does not check the hen', async () => {
   await openLogEggs();
-  await press('Details for Pepper');
-  await press('Close');
+  await pressButton('Details for Pepper');
+  await pressButton('Close');
   expect(getControl('Pepper', 'checkbox')).not.toBeChecked();
 });
 
@@ -161,7 +161,7 @@ test('a hen with an egg on that date says so and can get another', async () => {
   await pickDateTime('Laid', '2027-01-10');
   expectText('1 egg already logged yesterday');
   await logWeight('Pepper', '58');
-  await press('Save 1 egg');
+  await pressButton('Save 1 egg');
   expect(await app.repository.listEggsByDate('2027-01-10')).toHaveLength(2);
 });
 
@@ -170,7 +170,7 @@ test('an unchecked row is not saved', async () => {
   await logWeight('Pepper', '58');
   await logWeight('Juniper', '54');
   await toggleCheckbox('Juniper');
-  await press('Save 1 egg');
+  await pressButton('Save 1 egg');
   expect(await app.listTodaysEggs()).toMatchObject([{ henId: PEPPER.id }]);
 });
 
@@ -181,7 +181,7 @@ test.each([
   const app = await openLogEggs();
   await logWeight('Juniper', '54');
   await logWeight('Pepper', weight);
-  await press('Save 2 eggs');
+  await pressButton('Save 2 eggs');
   expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
   expect(await app.listTodaysEggs()).toEqual([]);
 });
@@ -190,7 +190,7 @@ test("a date before a hen's hatch date is her row's error", async () => {
   await openLogEggs({ hens: [{ ...PEPPER, hatchDate: '2026-05-02' }] });
   await pickDateTime('Laid', '2026-05-01');
   await logWeight('Pepper', '58');
-  await press('Save 1 egg');
+  await pressButton('Save 1 egg');
   expect(screen.getByRole('alert')).toHaveTextContent(/^Pepper hatched on 02\/05\/2026/);
 });
 
@@ -199,7 +199,7 @@ test('a double tap on Save writes all eggs in one statement', async () => {
   await logWeight('Juniper', '54');
   await logWeight('Pepper', '58');
   app.statements.length = 0;
-  await pressTwice('Save 2 eggs');
+  await pressButtonTwice('Save 2 eggs');
   expect(app.statements.filter(({ sql }) => WRITE_STATEMENT.test(sql))).toHaveLength(1);
   expect(await app.listTodaysEggs()).toHaveLength(2);
   expectScreen('Flock');
@@ -210,7 +210,7 @@ test('a failed write keeps every entry', async () => {
   await logWeight('Juniper', '54');
   await logWeight('Pepper', '58');
   app.failStatements(WRITE_STATEMENT);
-  await press('Save 2 eggs');
+  await pressButton('Save 2 eggs');
   expectText('Could not save, please try again');
   expect(screen.getAllByLabelText(/^Weight for/).map((input) => input.props.value)).toEqual([
     '54',
@@ -221,7 +221,7 @@ test('a failed write keeps every entry', async () => {
 test('leaving asks before discarding entries', async () => {
   await openLogEggs();
   await toggleCheckbox('Pepper');
-  await press('Cancel');
+  await pressButton('Cancel');
   expectText('Discard changes?');
 });
 

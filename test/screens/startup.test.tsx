@@ -9,7 +9,7 @@ import {
   getControl,
   mountApp,
   openHen,
-  press,
+  pressButton,
   renderApp,
   selectOption,
 } from '../support/app-driver';
@@ -29,7 +29,7 @@ test('a database that cannot be opened offers "Try again"', async () => {
   await mountApp(createFakeServices(journal.repository).services);
   expectText('Could not open your records');
   journal.stopFailing();
-  await press('Try again');
+  await pressButton('Try again');
   expectText('Get started');
 });
 
@@ -46,16 +46,16 @@ test('a render error shows the error boundary, which can retry', async () => {
     throw new Error('Injected render failure');
   });
   await renderApp({ services: { createId } });
-  await press('Add hen');
+  await pressButton('Add hen');
   expectText('Something went wrong');
-  await press('Try again');
+  await pressButton('Try again');
   expectText('No hens yet');
 });
 
 test('a failed write does not block the first-launch screen', async () => {
   const app = await renderApp({ isFirstLaunch: true });
   app.failStatements(WRITE_STATEMENT);
-  await press('Get started');
+  await pressButton('Get started');
   expectText('No hens yet');
 });
 
@@ -65,7 +65,7 @@ test('a failed read offers "Try again"', async () => {
   await openHen('Pepper');
   expectText('Could not load your records');
   app.stopFailing();
-  await press('Try again');
+  await pressButton('Try again');
   expectText('No eggs recorded for this hen.');
 });
 
@@ -73,7 +73,7 @@ test('a launch deletes cached exports and unreferenced photos', async () => {
   const app = await renderApp({ hens: [{ ...PEPPER, photoUri: 'pepper.jpg' }] });
   app.photoFileNames.add('orphan.jpg');
   app.cachedFiles.set('old.json', '{}');
-  await app.restart();
+  await app.restartApp();
   expect([[...app.photoFileNames], app.cachedFiles.size]).toEqual([['pepper.jpg'], 0]);
 });
 
@@ -81,17 +81,17 @@ test.each(['Ounces (oz)', '2027-01-31', 'Dark'])(
   'the %s setting survives a restart',
   async (option) => {
     const app = await renderApp();
-    await press('Settings');
+    await pressButton('Settings');
     await selectOption(option);
-    await app.restart();
-    await press('Settings');
+    await app.restartApp();
+    await pressButton('Settings');
     expect(getControl(option, 'radio')).toBeChecked();
   },
 );
 
 test('a setting that cannot be written is reported and not applied', async () => {
   const app = await renderApp();
-  await press('Settings');
+  await pressButton('Settings');
   app.failStatements(WRITE_STATEMENT);
   await selectOption('Ounces (oz)');
   expect(screen.getByText('Could not save, please try again')).toBeOnTheScreen();
@@ -100,8 +100,8 @@ test('a setting that cannot be written is reported and not applied', async () =>
 
 test('About says where the records are', async () => {
   await renderApp();
-  await press('Settings');
-  await press('About these records');
+  await pressButton('Settings');
+  await pressButton('About these records');
   expectText(
     /^Records are not health diagnoses/,
     /only in a file that you export, or in your own iPhone backup or phone transfer/,

@@ -43,7 +43,7 @@ export async function renderApp(options: AppOptions = {}) {
   return {
     ...journal,
     ...fakes,
-    async restart() {
+    async restartApp() {
       screen.unmount();
       await mountApp(services);
     },
@@ -53,7 +53,7 @@ export async function renderApp(options: AppOptions = {}) {
         ...createImportSource(text),
         deleteCachedCopy: jest.fn(),
       });
-      await press('Import records');
+      await pressButton('Import records');
     },
   };
 }
@@ -63,12 +63,12 @@ export function getControl(name: Name, role: Role = 'button') {
   return screen.getAllByRole(role, { name }).at(-1)!;
 }
 
-export async function press(name: Name, role?: Role) {
+async function pressControl(name: Name, role: Role) {
   fireEvent.press(getControl(name, role));
   await flushUpdates();
 }
 
-export async function pressTwice(name: Name) {
+export async function pressButtonTwice(name: Name) {
   const control = getControl(name);
   await act(async () => {
     fireEvent.press(control);
@@ -77,9 +77,10 @@ export async function pressTwice(name: Name) {
   await flushUpdates();
 }
 
-export const selectOption = (name: Name) => press(name, 'radio');
-export const toggleCheckbox = (name: Name) => press(name, 'checkbox');
-export const toggleSwitch = (name: Name) => press(name, 'switch');
+export const pressButton = (name: Name) => pressControl(name, 'button');
+export const selectOption = (name: Name) => pressControl(name, 'radio');
+export const toggleCheckbox = (name: Name) => pressControl(name, 'checkbox');
+export const toggleSwitch = (name: Name) => pressControl(name, 'switch');
 
 export async function enterText(label: Name, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
@@ -87,12 +88,12 @@ export async function enterText(label: Name, text: string) {
 }
 
 export async function pickDateTime(label: string, value: string) {
-  await press(label, 'combobox');
+  await pressControl(label, 'combobox');
   await enterText('Picker value', value);
 }
 
 /** From Flock. */
-export const openHen = (name: string) => press(new RegExp(`^${name}`));
+export const openHen = (name: string) => pressButton(new RegExp(`^${name}`));
 
 export function expectText(...texts: Name[]) {
   for (const text of texts) expect(screen.getAllByText(text)[0]).toBeVisible();
