@@ -74,7 +74,6 @@ function IosPicker(props: DateTimePickerProps): ReactElement {
       <SheetBody>
         <NativeDateTimePicker
           {...options}
-          testID="native-date-time-picker"
           value={selectedDate}
           display={mode === 'date' ? 'inline' : 'spinner'}
           themeVariant={scheme}

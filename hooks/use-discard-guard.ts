@@ -5,7 +5,7 @@ export interface DiscardGuard {
   isPromptOpen: boolean;
   confirmDiscard(): void;
   cancelDiscard(): void;
-  /** Lifts the guard, then calls `navigate` once. */
+  /** Disables the guard, then calls `navigate` once. */
   leaveScreen(navigate: () => void): void;
   isLeaving: boolean;
 }
@@ -14,19 +14,20 @@ export interface DiscardGuard {
 export function useDiscardGuard(hasChanges: boolean): DiscardGuard {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  const [exit, setExit] = useState<{ navigate: () => void } | null>(null);
+  const [pendingExit, setPendingExit] = useState<{ navigate: () => void } | null>(null);
 
   // A beforeRemove listener alone does not stop the iOS back swipe.
-  usePreventRemove(hasChanges && !exit, ({ data }) => setBlockedAction(data.action));
-  useEffect(() => exit?.navigate(), [exit]);
+  usePreventRemove(hasChanges && !pendingExit, ({ data }) => setBlockedAction(data.action));
+  useEffect(() => pendingExit?.navigate(), [pendingExit]);
 
-  const leaveScreen = (navigate: () => void): void => setExit((current) => current ?? { navigate });
+  const leaveScreen = (navigate: () => void): void =>
+    setPendingExit((current) => current ?? { navigate });
 
   return {
-    isPromptOpen: blockedAction !== null && !exit,
+    isPromptOpen: blockedAction !== null && !pendingExit,
     confirmDiscard: () => leaveScreen(() => blockedAction && navigation.dispatch(blockedAction)),
     cancelDiscard: () => setBlockedAction(null),
     leaveScreen,
-    isLeaving: exit !== null,
+    isLeaving: pendingExit !== null,
   };
 }

@@ -18,7 +18,7 @@ import {
   getWeekColoursQuery,
   refreshHensAndEggs,
 } from './journal-queries';
-import { usePruneComparisonDraft } from './use-comparison';
+import { useRefreshAfterDelete } from './use-refresh-after-delete';
 
 export function useHenEggsQuery(henId: string): UseQueryResult<Egg[]> {
   return useQuery(getHenEggsQuery(useServices().repository, henId));
@@ -61,16 +61,12 @@ export function useSaveEggs(originalEgg?: Egg): UseMutationResult<void, Error, E
 /** `onDeleted` runs before the queries refresh, so the screen can leave before its record does. */
 export function useDeleteEgg(onDeleted: () => void): UseMutationResult<void, Error, Egg> {
   const { repository } = useServices();
-  const queryClient = useQueryClient();
-  const pruneComparisonDraft = usePruneComparisonDraft();
+  const refreshAfterDelete = useRefreshAfterDelete();
   return useMutation({
     mutationFn: (egg) => repository.deleteEgg(egg.id),
     onSuccess: async (_, egg) => {
       onDeleted();
-      await Promise.all([
-        pruneComparisonDraft(),
-        refreshHensAndEggs(queryClient, repository, [egg.henId]),
-      ]);
+      await refreshAfterDelete(egg.henId);
     },
   });
 }

@@ -7,8 +7,8 @@ import {
 } from '@tanstack/react-query';
 import { useServices } from '@/context/app-services';
 import type { Hen, HenSummary } from '@/lib/hens/hen';
-import { getFlockQuery, refreshHens, refreshHensAndEggs } from './journal-queries';
-import { usePruneComparisonDraft } from './use-comparison';
+import { getFlockQuery, refreshHens } from './journal-queries';
+import { useRefreshAfterDelete } from './use-refresh-after-delete';
 import { useDeleteUnusedPhotos } from './use-file-cleanup';
 
 const NO_HENS: HenSummary[] = [];
@@ -26,6 +26,12 @@ export function useHen(henId: string | undefined): HenSummary | undefined {
   return useHens().find((hen) => hen.id === henId);
 }
 
+/** Returns a function that looks up the name of a hen by ID. */
+export function useHenNameLookup(): (henId: string) => string {
+  const hens = useHens();
+  return (henId) => hens.find((hen) => hen.id === henId)?.name ?? '';
+}
+
 export function useSaveHen(): UseMutationResult<void, Error, Hen> {
   const { repository } = useServices();
   const queryClient = useQueryClient();
@@ -38,18 +44,14 @@ export function useSaveHen(): UseMutationResult<void, Error, Hen> {
 /** `onDeleted` runs before the queries refresh, so the screen can leave before its record does. */
 export function useDeleteHen(onDeleted: () => void): UseMutationResult<void, Error, string> {
   const { repository } = useServices();
-  const queryClient = useQueryClient();
-  const pruneComparisonDraft = usePruneComparisonDraft();
+  const refreshAfterDelete = useRefreshAfterDelete();
   const deleteUnusedPhotos = useDeleteUnusedPhotos();
   return useMutation({
     mutationFn: (henId) => repository.deleteHen(henId),
     onSuccess: async (_, henId) => {
       onDeleted();
       deleteUnusedPhotos();
-      await Promise.all([
-        pruneComparisonDraft(),
-        refreshHensAndEggs(queryClient, repository, [henId]),
-      ]);
+      await refreshAfterDelete(henId);
     },
   });
 }

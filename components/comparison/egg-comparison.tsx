@@ -4,7 +4,7 @@ import { QueryBoundary } from '@/components/ui/query-boundary';
 import { useDisplay } from '@/context/display-context';
 import { useToggleComparisonId } from '@/hooks/use-comparison';
 import { useEggsByIdsQuery } from '@/hooks/use-eggs';
-import { useHens } from '@/hooks/use-hens';
+import { useHenNameLookup } from '@/hooks/use-hens';
 import { selectRecordsByIds } from '@/lib/collections/arrays';
 import { compareEggs } from '@/lib/comparison/egg-comparison';
 import { formatDate } from '@/lib/dates/date-format';
@@ -20,14 +20,14 @@ interface EggComparisonProps {
 
 export function EggComparison({ eggIds, onOpenEgg }: EggComparisonProps): ReactElement {
   const { weightUnit, dateFormat } = useDisplay();
-  const hens = useHens();
+  const getHenName = useHenNameLookup();
   const toggleEggId = useToggleComparisonId('eggs');
 
   function renderTable(eggs: Egg[]): ReactElement | null {
     if (eggs.length === 0) return null;
     const columns = eggs.map((egg) => ({
       id: egg.id,
-      title: hens.find((hen) => hen.id === egg.henId)?.name ?? '',
+      title: getHenName(egg.henId),
       subtitle: formatDate(egg.laidDate, dateFormat),
       picture: <EggIllustration egg={egg} width={eggs.length > 3 ? 54 : 66} />,
       onOpen: () => onOpenEgg(egg.id),

@@ -5,7 +5,7 @@ import { QueryBoundary } from '@/components/ui/query-boundary';
 import { Sheet, SheetBody, SheetHeader } from '@/components/ui/sheet';
 import { useDisplay } from '@/context/display-context';
 import { useEggsByDateQuery } from '@/hooks/use-eggs';
-import { useHens } from '@/hooks/use-hens';
+import { useHenNameLookup } from '@/hooks/use-hens';
 import { formatDate, formatDatePattern } from '@/lib/dates/date-format';
 import type { Egg } from '@/lib/eggs/egg';
 import { appendLaidTime } from '@/lib/eggs/egg-format';
@@ -27,7 +27,7 @@ export function DayEggsSheet({
 }: DayEggsSheetProps): ReactElement {
   const { dateFormat } = useDisplay();
   const query = useEggsByDateQuery(date);
-  const namesByHenId = new Map(useHens().map((hen) => [hen.id, hen.name]));
+  const getHenName = useHenNameLookup();
   const title = formatDatePattern(date, 'EEEE');
 
   function openEgg(egg: Egg): void {
@@ -55,7 +55,7 @@ export function DayEggsSheet({
           ) : (
             <EggChoiceList
               eggs={eggs}
-              getTitle={(egg) => appendLaidTime(namesByHenId.get(egg.henId) ?? '', egg)}
+              getTitle={(egg) => appendLaidTime(getHenName(egg.henId), egg)}
               onSelect={openEgg}
             />
           )

@@ -16,9 +16,10 @@ interface EggComparisonRow {
 
 /** Compares the characteristics of `eggs`, and their notes, as they are displayed. */
 export function compareEggs(eggs: Egg[], weightUnit: WeightUnit): EggComparisonRow[] {
+  const columns = eggs.map((egg) => ({ egg, texts: formatCharacteristics(egg, weightUnit) }));
   return CHARACTERISTICS.map((characteristic) => {
-    const cells = eggs.map((egg) => ({
-      text: formatCharacteristics(egg, weightUnit)[characteristic],
+    const cells = columns.map(({ egg, texts }) => ({
+      text: texts[characteristic],
       caption: getCharacteristicNote(egg, characteristic),
     }));
     const hasDifference = new Set(cells.map((cell) => JSON.stringify(cell))).size > 1;
